@@ -1,0 +1,13 @@
+"""Create the merchandise rollups"""
+
+
+revision = "0004"
+down_revision = "0003"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass

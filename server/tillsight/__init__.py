@@ -1,0 +1,3 @@
+from tillsight.app import create_app
+
+__all__ = ["create_app"]

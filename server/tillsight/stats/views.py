@@ -1,0 +1,5 @@
+"""The statistics routes."""
+
+from apiflask import APIBlueprint
+
+blueprint = APIBlueprint("stats", __name__)
