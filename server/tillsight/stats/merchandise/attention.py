@@ -1,0 +1,120 @@
+"""Home's "Needs attention" list."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from decimal import Decimal
+from itertools import zip_longest
+
+from tillsight.stats.formulas import calculate_percent
+from tillsight.stats.merchandise.attention_schemas import (
+    AttentionItem,
+    InventoryShortageItem,
+    ItemOfAnyKind,
+    MissingSyncItem,
+    NegativeFlyerMarginItem,
+    NegativeGroupMarginItem,
+)
+from tillsight.stats.merchandise.models import Dimension
+from tillsight.stats.merchandise.names import build_name_sql
+from tillsight.stats.merchandise.queries import fetch_rows
+from tillsight.stats.merchandise.sources import select_flyer_sales
+from tillsight.stats.periods import Period, PeriodMode, get_preset_period
+from tillsight.stats.schemas import DateRange
+from tillsight.stats.scope import StatsScope
+
+__all__ = ["AttentionItem", "list_attention_items"]
+
+MAX_ITEM_COUNT = 5
+MAX_SYNC_AGE = timedelta(hours=24)
+SHORTAGE_DAY_COUNT = 30
+MAX_SHORTAGE_RATIO = Decimal("0.02")
+
+SHORTAGES_SQL = f"""
+    SELECT *, {build_name_sql(Dimension.group, "group_code")} AS group_name FROM (
+        SELECT pos_id, group_code, date, book_qty, book_qty - counted_qty AS shortage_qty
+        FROM latest_inventory_counts
+        WHERE company_id = :company_id AND pos_id = ANY(:open_pos_ids) AND date BETWEEN :start AND :end
+          AND book_qty > 0 AND book_qty - counted_qty > book_qty * :max_ratio
+        ORDER BY counted_qty / book_qty, pos_id, group_code LIMIT {MAX_ITEM_COUNT}
+    ) shortages
+    ORDER BY shortage_qty / book_qty DESC, pos_id, group_code
+"""
+
+
+def list_missing_syncs(scope: StatsScope) -> list[MissingSyncItem]:
+    """A company that has never synced has no items: Home says that it waits for the first sync."""
+    shops = [shop for shop in scope.shops if shop.last_sync is None or scope.now - shop.last_sync >= MAX_SYNC_AGE]
+    if not shops or scope.company.feed_last_sync is None:
+        return []
+    sql = (
+        "SELECT pos_id, open FROM working_days WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND date = :d"
+    )
+    is_open = {row.pos_id: row.open for row in fetch_rows(scope, sql, d=scope.today)}
+    return [
+        MissingSyncItem(pos_id=shop.id, pos_name=shop.name, last_sync=shop.last_sync)
+        for shop in sorted(shops, key=lambda shop: (shop.last_sync or scope.now, shop.code))
+        if is_open.get(shop.id, scope.today.weekday() != 6) and (shop.archived_on or scope.today) >= scope.today
+    ]
+
+
+def list_negative_group_margins(scope: StatsScope, period: Period) -> list[NegativeGroupMarginItem]:
+    sql = """
+        SELECT level1_code AS department_code, level2_code AS group_code, sum(revenue - cost) AS margin,
+               coalesce(max(level2_name), level2_code) AS group_name
+        FROM level_sales
+        WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND date BETWEEN :start AND :end AND level2_code <> ''
+        GROUP BY 1, 2 HAVING sum(revenue - cost) < 0 ORDER BY margin, 1, 2
+    """
+    rows = fetch_rows(scope, sql, start=period.start, end=period.end)
+    return [NegativeGroupMarginItem(**row._asdict(), period=DateRange.from_period(period)) for row in rows]
+
+
+def list_negative_flyer_margins(scope: StatsScope, period: Period) -> list[NegativeFlyerMarginItem]:
+    source = select_flyer_sales(scope, period)
+    sql = f"""
+        SELECT flyer_id, name AS flyer_name, margin
+        FROM (SELECT flyer_id, sum(revenue - cost) AS margin FROM {source.sql} sales GROUP BY flyer_id) margins
+        JOIN flyers USING (flyer_id)
+        WHERE company_id = :company_id AND :today BETWEEN start AND "end" AND margin < 0
+        ORDER BY margin, flyer_id
+    """
+    rows = fetch_rows(scope, sql, today=scope.today, **source.parameters)
+    return [NegativeFlyerMarginItem(**row._asdict(), period=DateRange.from_period(period)) for row in rows]
+
+
+def list_inventory_shortages(scope: StatsScope) -> list[InventoryShortageItem]:
+    """Only a group's latest count matters, so a recount withdraws the item."""
+    shop_names = {shop.id: shop.name for shop in scope.shops if (shop.archived_on or scope.today) >= scope.today}
+    rows = fetch_rows(
+        scope,
+        SHORTAGES_SQL,
+        open_pos_ids=list(shop_names),
+        start=scope.today - timedelta(days=SHORTAGE_DAY_COUNT - 1),
+        end=scope.today,
+        max_ratio=MAX_SHORTAGE_RATIO,
+    )
+    return [
+        InventoryShortageItem(
+            pos_id=row.pos_id,
+            pos_name=shop_names[row.pos_id],
+            group_code=row.group_code,
+            group_name=row.group_name,
+            counted_on=row.date,
+            shortage_qty=row.shortage_qty,
+            shortage_percent=calculate_percent(row.shortage_qty, row.book_qty),
+        )
+        for row in rows
+    ]
+
+
+def list_attention_items(scope: StatsScope) -> list[AttentionItem]:
+    """Return the worst item of each kind, then the second worst of each, so that one kind cannot hide the others."""
+    last_week = get_preset_period(PeriodMode.rolling_week, scope.today, scope.today)
+    items_by_kind: list[Sequence[ItemOfAnyKind]] = [
+        list_missing_syncs(scope),
+        list_negative_group_margins(scope, last_week),
+        list_negative_flyer_margins(scope, last_week),
+        list_inventory_shortages(scope),
+    ]
+    items = [item for same_rank in zip_longest(*items_by_kind) for item in same_rank if item is not None]
+    return [AttentionItem(item) for item in items[:MAX_ITEM_COUNT]]

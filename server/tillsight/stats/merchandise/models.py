@@ -1,0 +1,61 @@
+"""The rollup tables of flyers, stock, inventory and guarantees."""
+
+import datetime as dt
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, Numeric
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tillsight.feed.facts import ShopFact
+
+# The pos_id of the rows that sum all shops of a company.
+ALL_SHOPS = UUID(int=0)
+
+
+class Dimension(StrEnum):
+    total = "total"
+    group = "group"
+    brand = "brand"
+    operator = "operator"
+
+
+class MerchandiseName(ShopFact):
+    """The last name that a shop sent for a code in one month of one dataset."""
+
+    __tablename__ = "merchandise_names"
+    __table_args__ = (
+        Index("ix_merchandise_names_code", "company_id", "dimension", "code", "named_on", "pos_id", "dataset"),
+    )
+
+    month: Mapped[dt.date] = mapped_column(primary_key=True)
+    dataset: Mapped[str] = mapped_column(primary_key=True)
+    dimension: Mapped[str] = mapped_column(primary_key=True)
+    code: Mapped[str] = mapped_column(primary_key=True)
+    named_on: Mapped[dt.date]
+    name: Mapped[str]
+
+
+class StockSum(ShopFact):
+    """A month's stock rows, summed per group, per brand and, under the empty code, in total. Includes ALL_SHOPS."""
+
+    __tablename__ = "stock_sums"
+
+    dimension: Mapped[str] = mapped_column(primary_key=True)
+    month: Mapped[dt.date] = mapped_column(primary_key=True)
+    code: Mapped[str] = mapped_column(primary_key=True)
+    stock_value: Mapped[Decimal] = mapped_column(Numeric)
+    stock_qty: Mapped[Decimal] = mapped_column(Numeric)
+    avg_stock_value: Mapped[Decimal] = mapped_column(Numeric)
+    purchased_value: Mapped[Decimal] = mapped_column(Numeric)
+    sold_value: Mapped[Decimal] = mapped_column(Numeric)
+
+
+class LatestInventoryCount(ShopFact):
+    __tablename__ = "latest_inventory_counts"
+
+    group_code: Mapped[str] = mapped_column(primary_key=True)
+    date: Mapped[dt.date]
+    counted_qty: Mapped[Decimal]
+    book_qty: Mapped[Decimal]

@@ -1,0 +1,84 @@
+"""The Stock screen."""
+
+from datetime import date
+
+from tillsight.stats.merchandise.models import Dimension
+from tillsight.stats.merchandise.months import MONTH_COUNT, get_window, list_months
+from tillsight.stats.merchandise.names import build_name_sql, build_options
+from tillsight.stats.merchandise.queries import fetch_rows
+from tillsight.stats.merchandise.schemas import FilterOption, StockResponse
+from tillsight.stats.merchandise.stock_formulas import ShopStock, Snapshot, build_month_row, build_totals
+from tillsight.stats.schemas import DateRange
+from tillsight.stats.scope import StatsScope
+
+# A shop's last MONTH_COUNT reports cover the window, or include the one that carries forward into it.
+SNAPSHOTS_SQL = f"""
+    SELECT shops.position, reports.date,
+           coalesce(stock_value, 0), coalesce(stock_qty, 0), coalesce(avg_stock_value, 0),
+           coalesce(purchased_value, 0), coalesce(sold_value, 0)
+    FROM unnest(CAST(:pos_ids AS uuid[])) WITH ORDINALITY shops (id, position)
+    CROSS JOIN LATERAL (
+        SELECT date FROM feed_partitions
+        WHERE company_id = :company_id AND dataset = 'stock_months' AND pos_id = shops.id AND date <= :today
+        ORDER BY date DESC LIMIT {MONTH_COUNT}
+    ) reports
+    LEFT JOIN LATERAL (
+        SELECT * FROM {{source}} AND company_id = :company_id AND pos_id = shops.id AND month = reports.date LIMIT 1
+    ) stock ON true
+    ORDER BY reports.date
+"""
+SUMS_SOURCE = "stock_sums WHERE dimension = :dimension AND code = :code"
+FACTS_SOURCE = "stock_months WHERE group_code = :group AND brand_code = :brand"
+
+
+def load_shop_stocks(scope: StatsScope, group: str | None, brand: str | None) -> list[ShopStock]:
+    sql = SNAPSHOTS_SQL.format(source=FACTS_SOURCE if group and brand else SUMS_SOURCE)
+    dimension = Dimension.group if group else Dimension.brand if brand else Dimension.total
+    rows = fetch_rows(
+        scope, sql, today=scope.today, dimension=dimension, code=group or brand or "", group=group, brand=brand
+    )
+    shops = [ShopStock(shop.archived_on, {}) for shop in scope.shops]
+    for position, month, *values in rows:
+        shops[position - 1].snapshots[month] = Snapshot(*values)
+    return shops
+
+
+def get_first_shown_month(shops: list[ShopStock], window_start: date) -> date:
+    """Return the oldest month whose rows the window shows; it precedes the window when stock carries into it."""
+    carried_months = (
+        max((month for month in shop.snapshots if month <= window_start), default=window_start)
+        for shop in shops
+        if not shop.is_closed_on(window_start)
+    )
+    return min(carried_months, default=window_start)
+
+
+def load_options(scope: StatsScope, dimension: Dimension, first_month: date) -> list[FilterOption]:
+    sql = f"""
+        SELECT code, {build_name_sql(dimension, "codes.code")} AS name FROM (
+            SELECT DISTINCT code FROM stock_sums
+            WHERE company_id = :company_id AND pos_id = ANY(:summed_pos_ids) AND dimension = :dimension
+              AND month BETWEEN :first_month AND :today
+        ) codes
+    """
+    rows = fetch_rows(scope, sql, dimension=dimension, first_month=first_month, today=scope.today)
+    return build_options({row.code: row.name for row in rows})
+
+
+def get_stock(scope: StatsScope, group: str | None, brand: str | None) -> StockResponse:
+    window = get_window(scope.today)
+    shops = load_shop_stocks(scope, group, brand)
+    rows = [build_month_row(shops, month, scope.today) for month in list_months(scope.today)]
+    totals = build_totals(shops, rows, scope.today)
+    first_month = get_first_shown_month(shops, window.start)
+    has_monthly_figures = any(row.stock_value or row.stock_qty or row.purchased_value or row.sold_value for row in rows)
+    return StockResponse(
+        business_date=scope.today,
+        last_sync=scope.last_sync,
+        period=DateRange.from_period(window),
+        has_data=has_monthly_figures or totals.average_stock_value != 0,
+        totals=totals,
+        months=rows,
+        group_options=load_options(scope, Dimension.group, first_month),
+        brand_options=load_options(scope, Dimension.brand, first_month),
+    )

@@ -1,0 +1,111 @@
+"""Stock figures from each shop's monthly snapshots. Snapshots are summed across shops, never across months."""
+
+from calendar import monthrange
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from fractions import Fraction
+from typing import NamedTuple
+
+from tillsight.stats.formulas import ZERO, calculate_ratio
+from tillsight.stats.merchandise.months import MONTH_COUNT, get_month_end
+from tillsight.stats.merchandise.schemas import StockMonthRow, StockTotals
+
+COVER_MONTH_COUNT = 3
+
+
+class Snapshot(NamedTuple):
+    stock_value: Decimal
+    stock_qty: Decimal
+    avg_stock_value: Decimal
+    purchased_value: Decimal
+    sold_value: Decimal
+
+
+@dataclass(frozen=True)
+class ShopStock:
+    archived_on: date | None
+    # The reported months in ascending order, including those in which no row matches the filters.
+    snapshots: dict[date, Snapshot]
+
+    def is_closed_on(self, day: date) -> bool:
+        return self.archived_on is not None and self.archived_on < day
+
+    def find_snapshot(self, month: date) -> Snapshot | None:
+        """Return the snapshot of `month` or, without one, the latest earlier snapshot."""
+        if month in self.snapshots:
+            return self.snapshots[month]
+        return next((self.snapshots[earlier] for earlier in reversed(self.snapshots) if earlier < month), None)
+
+    def list_snapshots(self, months: Iterable[date]) -> list[Snapshot]:
+        return [self.snapshots[month] for month in months if month in self.snapshots]
+
+
+def sum_reported(values: Sequence[Decimal]) -> Decimal | None:
+    return sum(values, ZERO) if values else None
+
+
+def build_month_row(shops: Sequence[ShopStock], month: date, today: date) -> StockMonthRow:
+    stock_date = min(get_month_end(month), today)
+    open_shops = [shop for shop in shops if not shop.is_closed_on(stock_date)]
+    held = [snapshot for shop in open_shops if (snapshot := shop.find_snapshot(month))]
+    reported = [shop.snapshots[month] for shop in shops if month in shop.snapshots]
+    carried_forward_shop_count = len(held) - sum(month in shop.snapshots for shop in open_shops)
+    return StockMonthRow(
+        month=month,
+        stock_value=sum_reported([snapshot.stock_value for snapshot in held]),
+        stock_qty=sum_reported([snapshot.stock_qty for snapshot in held]),
+        purchased_value=sum_reported([snapshot.purchased_value for snapshot in reported]),
+        sold_value=sum_reported([snapshot.sold_value for snapshot in reported]),
+        is_current=month == today.replace(day=1),
+        is_carried_forward=carried_forward_shop_count > 0,
+        carried_forward_shop_count=carried_forward_shop_count,
+        reported_shop_count=len(reported),
+    )
+
+
+def calculate_mean(values: Sequence[Decimal]) -> Fraction:
+    """A fraction keeps the sum of the shops' means exact."""
+    return Fraction(sum(values, ZERO)) / len(values) if values else Fraction(0)
+
+
+def calculate_average_stock(shop: ShopStock, months: Sequence[date]) -> Fraction:
+    return calculate_mean([snapshot.avg_stock_value for snapshot in shop.list_snapshots(months)])
+
+
+def calculate_annual_sales(shop: ShopStock, months: Sequence[date]) -> Fraction:
+    return calculate_mean([snapshot.sold_value for snapshot in shop.list_snapshots(months)]) * MONTH_COUNT
+
+
+def calculate_daily_sales(shop: ShopStock, months: Sequence[date]) -> Fraction:
+    day_count = sum(monthrange(month.year, month.month)[1] for month in months if month in shop.snapshots)
+    sold_value = sum((snapshot.sold_value for snapshot in shop.list_snapshots(months)), ZERO)
+    return Fraction(sold_value) / day_count if day_count else Fraction(0)
+
+
+def divide_fractions(numerator: Fraction, denominator: Fraction) -> Decimal | None:
+    """Return None unless `denominator` is positive: a negative stock or sales rate gives no meaningful ratio."""
+    return calculate_ratio(*(numerator / denominator).as_integer_ratio()) if denominator > 0 else None
+
+
+def build_totals(shops: Sequence[ShopStock], rows: Sequence[StockMonthRow], today: date) -> StockTotals:
+    months = [row.month for row in rows]
+    complete_months = months[:-1]
+    recent_months = complete_months[-COVER_MONTH_COUNT:]
+    open_shops = [shop for shop in shops if not shop.is_closed_on(today)]
+    has_complete_month = any(shop.list_snapshots(complete_months) for shop in shops)
+
+    stock_value = rows[-1].stock_value or ZERO
+    average_stock = sum((calculate_average_stock(shop, months) for shop in shops), Fraction(0))
+    annual_sales = sum((calculate_annual_sales(shop, complete_months) for shop in shops), Fraction(0))
+    daily_sales = sum((calculate_daily_sales(shop, recent_months) for shop in open_shops), Fraction(0))
+    return StockTotals(
+        stock_value=stock_value,
+        stock_qty=rows[-1].stock_qty or ZERO,
+        average_stock_value=calculate_ratio(*average_stock.as_integer_ratio()) or ZERO,
+        turnover=divide_fractions(annual_sales, average_stock) if has_complete_month else None,
+        days_of_cover=divide_fractions(Fraction(stock_value), daily_sales),
+        purchased_value=sum((row.purchased_value or ZERO for row in rows), ZERO),
+        sold_value=sum((row.sold_value or ZERO for row in rows), ZERO),
+    )
