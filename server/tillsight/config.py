@@ -1,9 +1,12 @@
 """Flask configuration, read from environment variables."""
 
 from collections.abc import Mapping
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import make_url
+
+MIN_SECRET_KEY_LENGTH = 32
 
 
 class ConfigurationError(Exception):
@@ -17,18 +20,104 @@ def get_required(environment: Mapping[str, str], name: str) -> str:
     return value
 
 
-def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
-    database_url = make_url(get_required(environment, "DATABASE_URL")).set(drivername="postgresql+psycopg2")
+def get_integer(environment: Mapping[str, str], name: str, default: int) -> int:
+    value = environment.get(name) or str(default)
+    if not value.isdecimal():
+        raise ConfigurationError(f"The environment variable {name} must be a whole number, not {value!r}.")
+    return int(value)
+
+
+def get_boolean(environment: Mapping[str, str], name: str, default: bool) -> bool:
+    value = (environment.get(name) or str(default)).lower()
+    if value not in ("true", "false"):
+        raise ConfigurationError(f"The environment variable {name} must be true or false, not {value!r}.")
+    return value == "true"
+
+
+def load_database_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    url = make_url(get_required(environment, "DATABASE_URL")).set(drivername="postgresql+psycopg2")
     return {
-        "SQLALCHEMY_DATABASE_URI": database_url,
+        "SQLALCHEMY_DATABASE_URI": url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
+            # Keeps e-mail addresses, hashes and codes out of logged exceptions.
+            "hide_parameters": True,
             "pool_pre_ping": True,
-            # Starting parallel workers or the JIT compiler takes longer than the statistics queries themselves.
-            "connect_args": {"options": "-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC"},
+            "pool_size": get_integer(environment, "DATABASE_POOL_SIZE", 8),
+            "max_overflow": 0,
+            "pool_timeout": 15,
+            "connect_args": {
+                "connect_timeout": 5,
+                # Starting parallel workers or the JIT compiler takes longer than the statistics queries themselves.
+                "options": "-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC",
+            },
         },
-        "REDIS_URL": get_required(environment, "REDIS_URL"),
-        # Separates the queues, channels and counters of deployments that share one Redis database.
-        "REDIS_KEY_PREFIX": environment.get("REDIS_KEY_PREFIX", "tillsight"),
-        "JWT_SECRET_KEY": get_required(environment, "JWT_SECRET_KEY"),
+    }
+
+
+def load_redis_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    url = get_required(environment, "REDIS_URL")
+    # Separates the queues, channels and counters of deployments that share one Redis database.
+    key_prefix = environment.get("REDIS_KEY_PREFIX", "tillsight")
+    return {
+        "REDIS_URL": url,
+        "REDIS_KEY_PREFIX": key_prefix,
+        "RATELIMIT_STORAGE_URI": url,
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "key_prefix": f"{key_prefix}:limits",
+            "socket_connect_timeout": 0.25,
+            "socket_timeout": 0.25,
+        },
+        # While Redis is down, each process counts in its own memory.
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "RATELIMIT_SWALLOW_ERRORS": True,
+    }
+
+
+def load_auth_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    secret_key = get_required(environment, "JWT_SECRET_KEY")
+    if len(secret_key) < MIN_SECRET_KEY_LENGTH:
+        raise ConfigurationError(
+            f"The environment variable JWT_SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters."
+        )
+    return {
+        "JWT_SECRET_KEY": secret_key,
+        "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
+        "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),
+        "BCRYPT_ROUNDS": 12,
+    }
+
+
+def load_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    server = environment.get("MAIL_SERVER")
+    username = environment.get("MAIL_USERNAME")
+    return {
+        "MAIL_SERVER": server,
+        "MAIL_PORT": get_integer(environment, "MAIL_PORT", 587),
+        "MAIL_USE_TLS": get_boolean(environment, "MAIL_USE_TLS", True),
+        "MAIL_USERNAME": username,
+        "MAIL_PASSWORD": get_required(environment, "MAIL_PASSWORD") if username else None,
+        "MAIL_DEFAULT_SENDER": get_required(environment, "MAIL_DEFAULT_SENDER") if server else None,
+    }
+
+
+def load_http_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    return {
         "CORS_ORIGINS": environment.get("CORS_ORIGINS", "").split(),
+        "CORS_MAX_AGE": 3600,
+        "TRUSTED_PROXY_COUNT": get_integer(environment, "TRUSTED_PROXY_COUNT", 0),
+        # The feed's upload route raises this limit for itself.
+        "MAX_CONTENT_LENGTH": 64 * 1024,
+        "COMPRESS_ALGORITHM": ["gzip"],
+        "COMPRESS_LEVEL": 1,
+        "COMPRESS_MIN_SIZE": 1400,
+    }
+
+
+def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    return {
+        **load_database_config(environment),
+        **load_redis_config(environment),
+        **load_auth_config(environment),
+        **load_mail_config(environment),
+        **load_http_config(environment),
     }

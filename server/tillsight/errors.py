@@ -1,11 +1,19 @@
 """The API's one error shape: `{code, message, details}`."""
 
+import logging
 from http import HTTPStatus
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
+from flask import request
+from sqlalchemy import exc
+from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
 
 from tillsight.schemas import Schema
+
+logger = logging.getLogger(__name__)
+
+FormattedError = tuple[dict[str, Any], int, Any]
 
 DEFAULT_ERROR_CODES = {
     400: "INVALID_INPUT",
@@ -42,6 +50,26 @@ def init_app(app: APIFlask) -> None:
     app.config["VALIDATION_ERROR_SCHEMA"] = ErrorResponse.model_json_schema()
     app.config["HTTP_ERROR_SCHEMA"] = ErrorResponse.model_json_schema()
     app.error_processor(format_error)
+    app.before_request(reject_nul_bytes)
+    for error_class in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
+        app.register_error_handler(error_class, handle_database_outage)
+    for error_class in (ObjectDeletedError, StaleDataError):
+        app.register_error_handler(error_class, handle_concurrent_deletion)
+
+
+def reject_nul_bytes() -> None:
+    """PostgreSQL cannot store or compare NUL. Request bodies are checked by their schemas."""
+    if "\0" in request.path or b"%00" in request.query_string or b"\0" in request.query_string:
+        raise HTTPError(400, "The URL contains a NUL byte.")
+
+
+def handle_database_outage(error: Exception) -> FormattedError:
+    logger.error("The database is unreachable or timed out: %s", getattr(error, "orig", error))
+    return format_error(HTTPError(503, "The database is unreachable or timed out."))
+
+
+def handle_concurrent_deletion(error: Exception) -> FormattedError:
+    return format_error(HTTPError(409, "Another request deleted the record."))
 
 
 def get_error_code(error: HTTPError) -> str:
@@ -50,6 +78,6 @@ def get_error_code(error: HTTPError) -> str:
     return DEFAULT_ERROR_CODES.get(error.status_code, HTTPStatus(error.status_code).name)
 
 
-def format_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:
+def format_error(error: HTTPError) -> FormattedError:
     body = ErrorResponse(code=get_error_code(error), message=str(error.message), details=error.detail or None)
     return body.model_dump(), error.status_code, error.headers

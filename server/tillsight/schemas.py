@@ -1,7 +1,21 @@
-"""The base class of request and response bodies."""
+"""The base classes of request and response bodies, and the field types that several domains share."""
 
-from pydantic import BaseModel, ConfigDict
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, StringConstraints
+
+NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f]*$"
+
+Name = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100, pattern=NO_CONTROL_CHARACTERS)
+]
 
 
 class Schema(BaseModel):
     model_config = ConfigDict(from_attributes=True, json_schema_serialization_defaults_required=True)
+
+
+class RequestSchema(BaseModel):
+    """Rejects unknown fields: a misspelt `allowed_pos` must not fall back to all shops."""
+
+    model_config = ConfigDict(extra="forbid")

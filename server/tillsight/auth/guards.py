@@ -1,35 +1,33 @@
 """Authentication of requests."""
 
-from uuid import UUID
-
 from apiflask import HTTPTokenAuth
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
 
-from tillsight.auth.models import UserProfile, UserSession
-from tillsight.database import db
-from tillsight.errors import ApiError
+from tillsight.auth.models import Role, UserProfile, UserSession
+from tillsight.auth.sessions import find_session, require_enabled
 
 user_auth = HTTPTokenAuth(security_scheme_name="AccessToken")
+refresh_auth = HTTPTokenAuth(security_scheme_name="RefreshToken")
 
 
 def verify_access_token(token: str) -> UserProfile | None:
-    try:
-        claims = decode_token(token)
-    except (JWTExtendedException, PyJWTError):
-        return None
-    if claims["type"] != "access":
-        return None
-    session = db.session.get(UserSession, (UUID(claims["company_id"]), UUID(claims["session_id"])))
+    session = find_session(token, "access")
     if session is None:
         return None
-    if session.user.disabled:
-        raise ApiError(403, "USER_DISABLED", "The user is disabled.")
+    require_enabled(session.user)
     return session.user
 
 
+def verify_refresh_token(token: str) -> UserSession | None:
+    return find_session(token, "refresh")
+
+
+def get_user_role(user: UserProfile) -> Role:
+    return user.role
+
+
 user_auth.verify_token(verify_access_token)
+user_auth.get_user_roles(get_user_role)
+refresh_auth.verify_token(verify_refresh_token)
 
 
 def get_current_user() -> UserProfile:
@@ -37,3 +35,10 @@ def get_current_user() -> UserProfile:
     user = user_auth.current_user
     assert isinstance(user, UserProfile)
     return user
+
+
+def get_current_session() -> UserSession:
+    """Return the session of a view that is decorated with `auth_required(refresh_auth)`."""
+    session = refresh_auth.current_user
+    assert isinstance(session, UserSession)
+    return session

@@ -1,24 +1,71 @@
 """Sign-in sessions and their tokens."""
 
-from flask_jwt_extended import create_access_token, create_refresh_token
+from typing import Literal
+from uuid import UUID
+
+from flask import current_app
+from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import bindparam, delete, select
 
 from tillsight.auth.models import UserProfile, UserSession
+from tillsight.auth.schemas import Tokens
 from tillsight.clock import get_now
 from tillsight.database import db
-from tillsight.schemas import Schema
+from tillsight.errors import ApiError
+
+# Built once, because every request runs it.
+SESSION_QUERY = select(UserSession).filter_by(company_id=bindparam("company_id"), id=bindparam("session_id"))
 
 
-class Tokens(Schema):
-    access_token: str
-    refresh_token: str
+def get_claims(session: UserSession) -> dict[str, str]:
+    return {"company_id": str(session.company_id), "session_id": str(session.id)}
+
+
+def issue_access_token(session: UserSession) -> str:
+    return create_access_token(str(session.user_id), additional_claims=get_claims(session))
 
 
 def start_session(user: UserProfile) -> Tokens:
-    session = UserSession(user=user, created_at=get_now())
-    db.session.add(session)
-    db.session.commit()
-    claims = {"company_id": str(session.company_id), "session_id": str(session.id)}
-    return Tokens(
-        access_token=create_access_token(str(user.id), additional_claims=claims),
-        refresh_token=create_refresh_token(str(user.id), additional_claims=claims),
+    now = get_now()
+    db.session.execute(
+        delete(UserSession)
+        .filter_by(company_id=user.company_id, user_id=user.id)
+        .where(UserSession.created_at < now - current_app.config["JWT_REFRESH_TOKEN_EXPIRES"])
     )
+    session = UserSession(user=user, created_at=now)
+    db.session.add(session)
+    db.session.flush()
+    tokens = Tokens(
+        access_token=issue_access_token(session),
+        refresh_token=create_refresh_token(str(user.id), additional_claims=get_claims(session)),
+    )
+    db.session.commit()
+    return tokens
+
+
+def find_session(token: str, token_type: Literal["access", "refresh"]) -> UserSession | None:
+    """Return None when `token` is malformed, expired, revoked or not of `token_type`."""
+    try:
+        claims = decode_token(token)
+    except (JWTExtendedException, PyJWTError):
+        return None
+    if claims["type"] != token_type:
+        return None
+    parameters = {"company_id": UUID(claims["company_id"]), "session_id": UUID(claims["session_id"])}
+    return db.session.scalar(SESSION_QUERY, parameters)
+
+
+def end_session(session: UserSession) -> None:
+    db.session.execute(delete(UserSession).filter_by(company_id=session.company_id, id=session.id))
+    db.session.commit()
+
+
+def revoke_sessions(user: UserProfile) -> None:
+    db.session.execute(delete(UserSession).filter_by(company_id=user.company_id, user_id=user.id))
+
+
+def require_enabled(user: UserProfile) -> None:
+    if user.disabled:
+        raise ApiError(403, "USER_DISABLED", "The user is disabled.")

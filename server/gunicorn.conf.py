@@ -1,0 +1,19 @@
+"""The production configuration, which `gunicorn` reads from its working directory."""
+
+import os
+
+from tillsight.live import MAX_SOCKET_COUNT
+from tillsight.logs import configure_logging
+
+HTTP_THREAD_COUNT = 32
+
+configure_logging()
+
+wsgi_app = "tillsight:create_app()"
+workers = int(os.environ.get("WEB_CONCURRENCY", "4"))
+worker_class = "gthread"
+# Threads start on demand. Sockets can never occupy the last HTTP_THREAD_COUNT of them.
+threads = MAX_SOCKET_COUNT + HTTP_THREAD_COUNT
+# Longer than the 60 seconds for which common proxies keep an idle connection.
+keepalive = 75
+graceful_timeout = 20
