@@ -9,12 +9,60 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "feed_imports",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(), nullable=False),
+        sa.Column("status", sa.Enum("pending", "succeeded", "failed", name="import_status"), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("extracted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dry_run", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("file_format", sa.JSON(), nullable=False),
+        sa.Column("datasets", sa.JSON(), nullable=False),
+        sa.Column("errors", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_feed_imports_companies")),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_feed_imports")),
+    )
+    op.create_index(op.f("ix_feed_imports_company_id_received_at"), "feed_imports", ["company_id", "received_at"])
+    op.create_index(
+        "ix_feed_imports_pending",
+        "feed_imports",
+        ["company_id", "sequence_number"],
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "feed_upload_chunks",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("dataset", sa.Text(), nullable=False),
+        sa.Column("chunk_index", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "import_id"],
+            ["feed_imports.company_id", "feed_imports.id"],
+            name=op.f("fk_feed_upload_chunks_feed_imports"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "company_id", "import_id", "dataset", "chunk_index", name=op.f("pk_feed_upload_chunks")
+        ),
+    )
+    op.create_table(
+        "flyer_partitions",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("dataset", sa.Text(), nullable=False),
+        sa.Column("flyer_id", sa.Text(), nullable=False),
+        sa.Column("extracted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("company_id", "dataset", "flyer_id", name=op.f("pk_flyer_partitions")),
+    )
+    op.create_table(
         "feed_partitions",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("dataset", sa.Text(), nullable=False),
         sa.Column("pos_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("group_code", sa.Text(), nullable=False),
+        sa.Column("group_code", sa.Text(), server_default="", nullable=False),
         sa.Column("extracted_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint(
             "company_id", "dataset", "pos_id", "date", "group_code", name=op.f("pk_feed_partitions")
@@ -138,3 +186,7 @@ def downgrade() -> None:
     op.drop_table("flyers")
     op.drop_table("flyer_sales")
     op.drop_table("feed_partitions")
+    op.drop_table("flyer_partitions")
+    op.drop_table("feed_upload_chunks")
+    op.drop_table("feed_imports")
+    op.execute("DROP TYPE doc_type, import_status")

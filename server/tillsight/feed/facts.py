@@ -128,5 +128,16 @@ class FeedPartition(Base):
     # The first day of the month for stock_months and working_days.
     date: Mapped[dt.date] = mapped_column(primary_key=True)
     # Empty except for inventory_counts.
-    group_code: Mapped[str] = mapped_column(primary_key=True, default="")
+    group_code: Mapped[str] = mapped_column(primary_key=True, server_default="")
+    extracted_at: Mapped[dt.datetime]
+
+
+class FlyerPartition(Base):
+    """The counterpart of `FeedPartition` for flyers, which belong to no shop."""
+
+    __tablename__ = "flyer_partitions"
+
+    company_id: Mapped[UUID] = mapped_column(primary_key=True)
+    dataset: Mapped[str] = mapped_column(primary_key=True)
+    flyer_id: Mapped[str] = mapped_column(primary_key=True)
     extracted_at: Mapped[dt.datetime]

@@ -1,0 +1,1 @@
+"""Turns a CSV file, as a program or a spreadsheet wrote it, into validated rows or errors."""
