@@ -1,21 +1,41 @@
 """The formulas that several statistics share. None stands for a figure that has no value."""
 
-from decimal import ROUND_DOWN, Decimal
+from decimal import ROUND_DOWN, Context, Decimal
+from fractions import Fraction
 
 ZERO = Decimal(0)
 QUOTIENT_PRECISION = Decimal("0.000001")
+# Holds the product of two sums. The default context has 28 digits, too few for a large sum divided by 0.0001.
+WIDE_CONTEXT = Context(prec=57, rounding=ROUND_DOWN)
 
 
 def calculate_ratio(numerator: Decimal | int, denominator: Decimal | int) -> Decimal | None:
     """The quotient is truncated, so that rounding it for display is not a second rounding."""
-    if denominator == 0:
-        return None
-    return (Decimal(numerator) / denominator).quantize(QUOTIENT_PRECISION, ROUND_DOWN)
+    return divide_truncated(numerator, denominator) if denominator else None
 
 
 def calculate_percent(part: Decimal | int, whole: Decimal | int) -> Decimal | None:
-    return calculate_ratio(part * 100, whole)
+    return divide_truncated(WIDE_CONTEXT.multiply(part, 100), whole) if whole else None
 
 
 def calculate_delta_percent(current: Decimal | int, previous: Decimal | int) -> Decimal | None:
-    return calculate_percent(current - previous, Decimal(previous).copy_abs())
+    return calculate_percent(current - previous, previous if previous >= 0 else -previous)
+
+
+def calculate_delta_points(
+    part: Decimal, whole: Decimal, previous_part: Decimal, previous_whole: Decimal
+) -> Decimal | None:
+    """Subtract two percentages over their common denominator, so that only the result is truncated."""
+    multiply = WIDE_CONTEXT.multiply
+    difference = WIDE_CONTEXT.subtract(multiply(part, previous_whole), multiply(previous_part, whole))
+    return calculate_percent(difference, multiply(whole, previous_whole))
+
+
+def convert_fraction(value: Fraction) -> Decimal:
+    return divide_truncated(value.numerator, value.denominator)
+
+
+def divide_truncated(numerator: Decimal | int, denominator: Decimal | int) -> Decimal:
+    quotient = WIDE_CONTEXT.quantize(WIDE_CONTEXT.divide(numerator, denominator), QUOTIENT_PRECISION)
+    # A negative zero would be displayed with its sign.
+    return quotient or ZERO

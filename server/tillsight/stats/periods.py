@@ -1,5 +1,6 @@
 """Periods and their previous-year comparison."""
 
+from calendar import monthrange
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -11,6 +12,7 @@ from tillsight.errors import ApiError
 
 MAX_PERIOD_DAYS = 366
 MAX_WEEKDAY_ALIGNED_DAYS = 27
+ONE_DAY = timedelta(days=1)
 WEEKDAY_ALIGNED_YEAR = timedelta(days=364)
 CALENDAR_YEAR = relativedelta(years=1)
 
@@ -22,6 +24,9 @@ class PeriodMode(StrEnum):
     fixed_week = "fixed_week"
     month = "month"
     year = "year"
+
+
+DEFAULT_MODE = PeriodMode.month
 
 
 @dataclass(frozen=True)
@@ -44,13 +49,21 @@ class ComparedPeriods:
     current: Period
     previous: Period
 
+    @property
+    def shift(self) -> timedelta | relativedelta:
+        is_weekday_aligned = self.current.start - self.previous.start == WEEKDAY_ALIGNED_YEAR
+        return WEEKDAY_ALIGNED_YEAR if is_weekday_aligned else CALENDAR_YEAR
+
+    def __iter__(self) -> Iterator[Period]:
+        return iter((self.current, self.previous))
+
 
 def resolve_periods(mode: PeriodMode | None, start: date | None, end: date | None, today: date) -> ComparedPeriods:
     """Resolve a preset (`mode`, optional `end`) or a free range (`start`, `end`). The default is the month to date."""
     if end is not None and end > today:
         raise ApiError(400, "PERIOD_IN_FUTURE", f"to={end} is after today, {today}.")
     if start is None:
-        mode = mode or PeriodMode.month
+        mode = mode or DEFAULT_MODE
         period = get_preset_period(mode, end or today, today)
         return add_comparison(period, by_calendar=mode in (PeriodMode.month, PeriodMode.year))
 
@@ -84,3 +97,7 @@ def get_preset_period(mode: PeriodMode, day: date, today: date) -> Period:
 def add_comparison(period: Period, *, by_calendar: bool) -> ComparedPeriods:
     shift = CALENDAR_YEAR if by_calendar else WEEKDAY_ALIGNED_YEAR
     return ComparedPeriods(period, Period(period.start - shift, period.end - shift))
+
+
+def get_whole_month(day: date) -> Period:
+    return Period(day.replace(day=1), day.replace(day=monthrange(day.year, day.month)[1]))

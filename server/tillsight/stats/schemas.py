@@ -2,13 +2,14 @@
 
 from datetime import date, datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
 
 from tillsight.schemas import Schema
-from tillsight.stats.periods import ComparedPeriods, Period, PeriodMode, resolve_periods
+from tillsight.stats.periods import DEFAULT_MODE, ComparedPeriods, Period, PeriodMode, resolve_periods
+from tillsight.stats.scope import StatsScope
 
 QueryDate = Annotated[date, Field(ge=date(1990, 1, 1))]
 
@@ -17,13 +18,22 @@ class ShopQuery(Schema):
     pos: UUID | None = None
 
 
-class PeriodQuery(ShopQuery):
+class DatesQuery(Schema):
     mode: PeriodMode | None = None
     start: QueryDate | None = Field(default=None, alias="from")
     end: QueryDate | None = Field(default=None, alias="to")
 
+    @property
+    def preset(self) -> PeriodMode | None:
+        """None for a free range."""
+        return (self.mode or DEFAULT_MODE) if self.start is None else None
+
     def resolve_periods(self, today: date) -> ComparedPeriods:
         return resolve_periods(self.mode, self.start, self.end, today)
+
+
+class PeriodQuery(DatesQuery, ShopQuery):
+    pass
 
 
 class DateRange(Schema):
@@ -72,3 +82,16 @@ class StatsResponse(Schema):
 class PeriodResponse(StatsResponse):
     period: DateRange
     previous_period: DateRange
+
+
+def get_response_fields(scope: StatsScope) -> dict[str, Any]:
+    """Return the fields of `StatsResponse`."""
+    return {"business_date": scope.today, "last_sync": scope.last_sync}
+
+
+def get_period_response_fields(scope: StatsScope, periods: ComparedPeriods) -> dict[str, Any]:
+    """Return the fields of `PeriodResponse`."""
+    return get_response_fields(scope) | {
+        "period": DateRange.from_period(periods.current),
+        "previous_period": DateRange.from_period(periods.previous),
+    }

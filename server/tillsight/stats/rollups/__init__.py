@@ -4,6 +4,15 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
+from tillsight.stats.merchandise.rollups import rebuild_merchandise_rollups
+from tillsight.stats.rollups.rebuild import rebuild_rollup
+from tillsight.stats.rollups.sources import ROLLUPS_BY_DATASET
+
 
 def rebuild_rollups(company_id: UUID, dataset: str, partitions: Collection[tuple[UUID, date]]) -> None:
     """Update the rollups for the replaced `(pos_id, date)` partitions of `dataset`, in the import's transaction."""
+    if not partitions:
+        return
+    for rollup in ROLLUPS_BY_DATASET.get(dataset, ()):
+        rebuild_rollup(rollup, company_id, partitions)
+    rebuild_merchandise_rollups(company_id, dataset, partitions)

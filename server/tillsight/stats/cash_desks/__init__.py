@@ -1,0 +1,1 @@
+"""Cash desk activity: receipts and invoices by desk, operator and hour."""

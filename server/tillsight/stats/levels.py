@@ -1,0 +1,177 @@
+"""Profitability by one or two levels."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import text
+
+from tillsight.database import db
+from tillsight.errors import ApiError
+from tillsight.stats.comparison import build_comparison, calculate_comparison_fields
+from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
+from tillsight.stats.rollups.sources import SALES_BY_LEVEL
+from tillsight.stats.rollups.sums import Amounts, Key, add_sums
+from tillsight.stats.schemas import Comparison, Coverage, PeriodQuery, PeriodResponse, get_period_response_fields
+from tillsight.stats.scope import StatsScope
+from tillsight.stats.shop_status import build_coverage, load_statuses_if_running
+
+
+class Level(StrEnum):
+    department = "department"
+    group = "group"
+    pos = "pos"
+
+
+LEVEL_COLUMNS = {
+    Level.department: ("level1_code",),
+    Level.group: ("level1_code", "level2_code"),
+    Level.pos: (SHOP_INDEX,),
+}
+NO_AMOUNTS = Amounts()
+
+SELECT_NAMES = text("""
+    SELECT department_code, NULL, (
+        SELECT level1_name FROM level_rollups
+        WHERE company_id = :company_id AND level1_code = department_code AND level1_name IS NOT NULL
+        ORDER BY date DESC, level2_code DESC LIMIT 1
+    )
+    FROM unnest(CAST(:department_codes AS text[])) AS department_code
+    UNION ALL
+    SELECT department_code, group_code, (
+        SELECT level2_name FROM level_rollups
+        WHERE company_id = :company_id AND level1_code = department_code AND level2_code = group_code
+            AND level2_name IS NOT NULL
+        ORDER BY date DESC LIMIT 1
+    )
+    FROM unnest(CAST(:group_department_codes AS text[]), CAST(:group_codes AS text[]))
+        AS groups (department_code, group_code)
+""")
+
+
+class LevelsQuery(PeriodQuery):
+    level1: Level = Level.department
+    level2: Level | None = None
+
+
+class LevelRow(Comparison):
+    """Unassigned has an empty `code` and a null `name`. Only shops have a `pos_id`, and only groups a department."""
+
+    code: str
+    name: str | None
+    pos_id: UUID | None = None
+    department_code: str | None = None
+    department_name: str | None = None
+    margin_difference: Decimal
+
+
+class LevelParentRow(LevelRow):
+    children: list[LevelRow]
+
+
+class LevelsResponse(PeriodResponse):
+    """Rows are in descending order of revenue. `is_today_incomplete` is true when the period ends today."""
+
+    level1: Level
+    level2: Level | None
+    totals: Comparison
+    margin_difference: Decimal
+    is_today_incomplete: bool
+    coverage: Coverage | None
+    rows: list[LevelParentRow]
+
+
+def build_levels(scope: StatsScope, query: LevelsQuery) -> LevelsResponse:
+    level1, level2 = query.level1, query.level2
+    if level1 is level2 or (level1, level2) == (Level.group, Level.department):
+        raise ApiError(400, "INVALID_LEVELS", f"level2={level2} cannot divide level1={level1}.")
+    periods = query.resolve_periods(scope.today)
+
+    # The columns of level1 come first and those of level2 last; a department and its groups share one.
+    levels = [level1, level2] if level2 else [level1]
+    columns = tuple(dict.fromkeys(column for level in levels for column in LEVEL_COLUMNS[level]))
+    current, previous = read_sums(SALES_BY_LEVEL, Amounts, scope, periods, columns)
+    keys_by_parent = defaultdict(list)
+    parent_key_length = len(LEVEL_COLUMNS[level1])
+    for key in sorted(current.keys() | previous.keys()):
+        keys_by_parent[key[:parent_key_length]].append(key)
+
+    child_key_start = -len(LEVEL_COLUMNS[level2 or level1])
+    keys_by_level = {level1: set(keys_by_parent)}
+    if level2:
+        keys_by_level[level2] = {key[child_key_start:] for keys in keys_by_parent.values() for key in keys}
+    labels = load_labels(scope, keys_by_level)
+
+    rows = []
+    for parent_key, keys in keys_by_parent.items():
+        amounts = [(current.get(key, NO_AMOUNTS), previous.get(key, NO_AMOUNTS)) for key in keys]
+        parent = build_row(labels[parent_key], *(add_sums(Amounts, side) for side in zip(*amounts, strict=True)))
+        children = []
+        if level2:
+            children = [
+                build_row(labels[key[child_key_start:]], *pair) for key, pair in zip(keys, amounts, strict=True)
+            ]
+        rows.append(LevelParentRow(**parent, children=sorted(children, key=get_revenue, reverse=True)))
+
+    totals = build_comparison(*add_sums(Amounts, current.values()), *add_sums(Amounts, previous.values()))
+    return LevelsResponse(
+        **get_period_response_fields(scope, periods),
+        level1=level1,
+        level2=level2,
+        totals=totals,
+        margin_difference=totals.current.margin - totals.previous.margin,
+        is_today_incomplete=periods.current.end == scope.today,
+        coverage=build_coverage(scope, load_statuses_if_running(scope, "level_sales", periods.current)),
+        rows=sorted(rows, key=lambda row: row.current.revenue, reverse=True),
+    )
+
+
+def build_row(label: dict[str, Any], current: Amounts, previous: Amounts) -> dict[str, Any]:
+    """Return the fields of `LevelRow`. Validating nested rows in one call is faster than constructing each."""
+    fields = calculate_comparison_fields(*current, *previous) | label
+    fields["margin_difference"] = fields["current"]["margin"] - fields["previous"]["margin"]
+    return fields
+
+
+def get_revenue(row: dict[str, Any]) -> Decimal:
+    revenue: Decimal = row["current"]["revenue"]
+    return revenue
+
+
+def load_labels(scope: StatsScope, keys_by_level: dict[Level, set[Key]]) -> dict[Key, dict[str, Any]]:
+    """Return the identifying fields of `LevelRow` for each shop, department and group key."""
+    labels: dict[Key, dict[str, Any]] = {}
+    for key in keys_by_level.get(Level.pos, ()):
+        shop = scope.shops[key[0]]
+        labels[key] = {"code": shop.code, "name": shop.name, "pos_id": shop.id}
+
+    group_keys = keys_by_level.get(Level.group, set())
+    department_codes = {key[0] for key in group_keys | keys_by_level.get(Level.department, set())}
+    names = load_names(scope, department_codes, group_keys) if department_codes else {}
+    for code in department_codes:
+        labels[code,] = {"code": code, "name": names[code, None]}
+    for department_code, code in group_keys:
+        labels[department_code, code] = {
+            "code": code,
+            "name": names[department_code, code] if code else None,
+            "department_code": department_code,
+            "department_name": names[department_code, None],
+        }
+    return labels
+
+
+def load_names(scope: StatsScope, department_codes: set[str], group_keys: Collection[Key]) -> dict[Key, str]:
+    """Return the most recent name, or else the code, by department code and group code (None for a department)."""
+    rows = db.session.execute(
+        SELECT_NAMES,
+        {
+            "company_id": scope.company.id,
+            "department_codes": list(department_codes),
+            "group_department_codes": [department_code for department_code, _ in group_keys],
+            "group_codes": [group_code for _, group_code in group_keys],
+        },
+    )
+    return {(department, group): name or group or department for department, group, name in rows.all()}

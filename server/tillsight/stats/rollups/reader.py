@@ -1,0 +1,87 @@
+"""Sums a source over several periods in one query."""
+
+from collections.abc import Iterable
+from functools import cache
+
+from sqlalchemy import TextClause, text
+
+from tillsight.database import db
+from tillsight.stats.periods import Period
+from tillsight.stats.rollups.sources import Source
+from tillsight.stats.rollups.spans import split_period
+from tillsight.stats.rollups.sums import Key, Sums
+from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID, is_count
+from tillsight.stats.scope import StatsScope
+
+# A grouping key whose value is an index into `StatsScope.shops`.
+SHOP_INDEX = "shop_index"
+
+# OFFSET 0 keeps the subquery from being merged into the join. Each shop and range is then one index scan, even when
+# the planner's statistics predate the company's first import.
+SELECT_SUMS = """
+    SELECT {keys}, {sums}
+    FROM unnest(
+        CAST(:period_indexes AS integer[]), CAST(:spans AS rollup_span[]),
+        CAST(:start_dates AS date[]), CAST(:end_dates AS date[])
+    ) AS part (period_index, span, start_date, end_date)
+    CROSS JOIN unnest(CAST(:pos_ids AS uuid[]), CAST(:shop_indexes AS integer[])) AS shop (pos_id, shop_index)
+    CROSS JOIN LATERAL (
+        SELECT {columns}
+        FROM {relation} AS source
+        WHERE company_id = :company_id AND span = part.span AND pos_id = shop.pos_id
+            AND date BETWEEN part.start_date AND part.end_date AND {condition}
+        OFFSET 0
+    ) AS matches
+    GROUP BY {keys}
+"""
+
+
+def read_totals(source: Source, sums_type: type[Sums], scope: StatsScope, periods: Iterable[Period]) -> list[Sums]:
+    """Return the total of each period."""
+    return [sums.get((), sums_type()) for sums in read_sums(source, sums_type, scope, periods, ())]
+
+
+def read_sums(
+    source: Source, sums_type: type[Sums], scope: StatsScope, periods: Iterable[Period], keys: tuple[str, ...]
+) -> list[dict[Key, Sums]]:
+    """Return, for each period, the sums grouped by the columns `keys`. A key without rows is absent."""
+    periods = list(periods)
+    parts = [
+        (index, span, dates)
+        for index, period in enumerate(periods)
+        for span, dates in split_period(period, source.spans)
+    ]
+    reads_company_rows = scope.is_whole_company and source.has_company_rows and SHOP_INDEX not in keys
+    pos_ids = [WHOLE_COMPANY_ID] if reads_company_rows else scope.pos_ids
+    rows = db.session.execute(
+        build_statement(source.relation, source.condition, keys, sums_type._fields),
+        {
+            "company_id": scope.company.id,
+            "pos_ids": pos_ids,
+            "shop_indexes": list(range(len(pos_ids))),
+            "period_indexes": [index for index, _, _ in parts],
+            "spans": [span for _, span, _ in parts],
+            "start_dates": [dates.start for _, _, dates in parts],
+            "end_dates": [dates.end for _, _, dates in parts],
+            **source.parameters,
+        },
+    )
+
+    sums_by_period: list[dict[Key, Sums]] = [{} for _ in periods]
+    sums_offset = 1 + len(keys)
+    for row in rows.all():
+        sums_by_period[row[0]][row[1:sums_offset]] = sums_type._make(row[sums_offset:])
+    return sums_by_period
+
+
+@cache
+def build_statement(relation: str, condition: str, keys: tuple[str, ...], measures: tuple[str, ...]) -> TextClause:
+    return text(
+        SELECT_SUMS.format(
+            relation=relation,
+            condition=condition,
+            columns=", ".join(column for column in (*keys, *measures) if column != SHOP_INDEX),
+            keys=", ".join(("period_index", *keys)),
+            sums=", ".join(f"sum({name})::bigint" if is_count(name) else f"sum({name})" for name in measures),
+        )
+    )

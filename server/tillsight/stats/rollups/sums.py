@@ -1,0 +1,55 @@
+"""The sums that a statistic reads. Each field is named after a rollup column."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from decimal import Decimal
+from operator import sub
+from typing import Any, NamedTuple, TypeVar
+
+from tillsight.stats.formulas import ZERO
+
+
+class Amounts(NamedTuple):
+    revenue: Decimal = ZERO
+    cost: Decimal = ZERO
+
+
+class DeskSums(NamedTuple):
+    receipt_count: int = 0
+    receipt_with_invoice_count: int = 0
+    invoice_count: int = 0
+    receipt_revenue: Decimal = ZERO
+    invoice_revenue: Decimal = ZERO
+
+
+class DocumentSums(NamedTuple):
+    receipt_count: int = 0
+    invoice_count: int = 0
+    delivery_note_count: int = 0
+    receipt_revenue: Decimal = ZERO
+    invoice_revenue: Decimal = ZERO
+    delivery_note_revenue: Decimal = ZERO
+    revenue: Decimal = ZERO
+    cost: Decimal = ZERO
+
+
+# The values of the grouping columns.
+Key = tuple[Any, ...]
+
+Sums = TypeVar("Sums", Amounts, DeskSums, DocumentSums)
+
+
+def add_sums(sums_type: type[Sums], items: Iterable[Sums]) -> Sums:
+    return sums_type._make(map(sum, zip(sums_type(), *items, strict=True)))
+
+
+def subtract_sums(minuend: Sums, subtrahend: Sums) -> Sums:
+    return type(minuend)(*map(sub, minuend, subtrahend))
+
+
+def regroup_sums(sums_type: type[Sums], sums: dict[Key, Sums], key_indexes: list[int]) -> dict[Key, Sums]:
+    """Group `sums` by the elements of their keys at `key_indexes`."""
+    groups = defaultdict(list)
+    for key, item in sums.items():
+        groups[tuple([key[index] for index in key_indexes])].append(item)
+    return {key: items[0] if len(items) == 1 else add_sums(sums_type, items) for key, items in groups.items()}
