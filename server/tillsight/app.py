@@ -28,7 +28,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).resolve().parent.parent / "migrations"
 
 def create_app(environment: Mapping[str, str] = os.environ, get_time: clock.Clock = clock.get_system_time) -> APIFlask:
     """Build the server from the variables in `environment`; `get_time` supplies the current time."""
-    app = APIFlask(__name__, title="Tillsight API", version="1.0.0", docs_path=None, spec_path=None, static_folder=None)
+    app = APIFlask(__name__, title="Tillsight API", version="1.0.0", docs_path=None, spec_path=None)
     app.config.update(load_config(environment))
     app.json = PydanticJSONProvider(app)
 

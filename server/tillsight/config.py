@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from datetime import timedelta
 from typing import Any
 
+from jwt import Key
 from sqlalchemy import make_url
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -80,7 +81,7 @@ def load_auth_config(environment: Mapping[str, str]) -> dict[str, Any]:
             f"The environment variable JWT_SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters."
         )
     return {
-        "JWT_SECRET_KEY": secret_key,
+        "JWT_SECRET_KEY": Key.from_secret(secret_key, "HS256"),
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
         "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),
         "BCRYPT_ROUNDS": 12,

@@ -51,10 +51,10 @@ def init_app(app: APIFlask) -> None:
     app.config["HTTP_ERROR_SCHEMA"] = ErrorResponse.model_json_schema()
     app.error_processor(format_error)
     app.before_request(reject_nul_bytes)
-    for error_class in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
-        app.register_error_handler(error_class, handle_database_outage)
-    for error_class in (ObjectDeletedError, StaleDataError):
-        app.register_error_handler(error_class, handle_concurrent_deletion)
+    for outage_error in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
+        app.register_error_handler(outage_error, handle_database_outage)
+    for deletion_error in (ObjectDeletedError, StaleDataError):
+        app.register_error_handler(deletion_error, handle_concurrent_deletion)
 
 
 def reject_nul_bytes() -> None:

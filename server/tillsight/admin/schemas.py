@@ -6,6 +6,7 @@ from pydantic import Field
 
 from tillsight.auth.models import Language, Role, UserStatus
 from tillsight.auth.schemas import NewEmail, ProfileCompany, ProfileShop
+from tillsight.feed.schemas import FeedImportResponse
 from tillsight.mail.models import MailStatus
 from tillsight.schemas import RequestSchema, Schema
 
@@ -78,3 +79,4 @@ class AdminCompany(ProfileCompany):
     feed_key_created_at: datetime | None
     feed_last_sync: datetime | None
     shops: list[AdminShop] = Field(description="All shops, archived ones included, by name.")
+    recent_imports: list[FeedImportResponse] = Field(description="The newest first.")

@@ -97,8 +97,9 @@ def update_user(user_id: UUID, changes: UserUpdate) -> AdminUser:
 @admin_required
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(responses={409: "LAST_ADMIN"})
-def delete_user(user_id: UUID) -> None:
+def delete_user(user_id: UUID) -> str:
     users.delete_user(get_current_user().company_id, user_id)
+    return ""
 
 
 @blueprint.get("/pos")

@@ -60,8 +60,11 @@ def redeem_code(redemption: CodeRedemption, purpose: CodePurpose) -> Tokens:
         raise ApiError(400, "INVALID_CODE", "The code is unknown, used or expired.")
     require_enabled(user)
     replace_password(user, password_hash)
-    db.session.commit()
-    require_active_licence(user.company, get_now())
+    try:
+        require_active_licence(user.company, get_now())
+    except ApiError:
+        db.session.commit()
+        raise
     return start_session(user)
 
 

@@ -18,7 +18,7 @@ def get_email_key() -> str:
     """Identify the submitted address, whether or not it has an account, without storing it in Redis."""
     body = request.get_json(force=True, silent=True)
     email = body.get("email") if isinstance(body, dict) else None
-    return hash_secret(str(email).strip().lower())
+    return hash_secret(email.strip().lower()) if isinstance(email, str) else get_remote_address()
 
 
 def get_user_key() -> str:
@@ -27,6 +27,8 @@ def get_user_key() -> str:
 
 limit_failures_per_address = limiter.shared_limit("30 per 15 minutes", "failures", deduct_when=is_failed_attempt)
 limit_failures_per_email = limiter.limit("10 per 15 minutes", key_func=get_email_key, deduct_when=is_failed_attempt)
+# A failure counts only once it is answered, so this limit bounds the attempts that run in parallel.
+limit_bursts_per_email = limiter.limit("20 per 5 seconds", key_func=get_email_key)
 limit_failures_per_user = limiter.limit("10 per 15 minutes", key_func=get_user_key, deduct_when=is_failed_attempt)
 limit_resets_per_address = limiter.limit("20 per hour")
 limit_resets_per_email = limiter.limit("5 per hour", key_func=get_email_key)

@@ -24,7 +24,8 @@ def get_claims(session: UserSession) -> dict[str, str]:
 
 
 def issue_access_token(session: UserSession) -> str:
-    return create_access_token(str(session.user_id), additional_claims=get_claims(session))
+    token: str = create_access_token(str(session.user_id), additional_claims=get_claims(session))
+    return token
 
 
 def start_session(user: UserProfile) -> Tokens:

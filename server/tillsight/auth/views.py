@@ -24,6 +24,7 @@ SIGN_IN_REFUSALS = {403: "USER_DISABLED or LICENCE_EXPIRED", 429: "RATE_LIMITED"
 @blueprint.post("/auth/login")
 @rate_limits.limit_failures_per_address
 @rate_limits.limit_failures_per_email
+@rate_limits.limit_bursts_per_email
 @blueprint.input(Credentials, arg_name="credentials")
 @blueprint.output(Tokens)
 @blueprint.doc(responses={401: "INVALID_CREDENTIALS", **SIGN_IN_REFUSALS})
@@ -44,8 +45,9 @@ def refresh_access_token() -> AccessToken:
 @blueprint.post("/auth/logout")
 @blueprint.auth_required(refresh_auth)
 @blueprint.output(EmptySchema, status_code=204)
-def sign_out() -> None:
+def sign_out() -> str:
     sessions.end_session(get_current_session())
+    return ""
 
 
 @blueprint.post("/auth/invitations/accept")
@@ -67,12 +69,13 @@ def accept_invitation(redemption: CodeRedemption) -> Tokens:
 @blueprint.input(PasswordResetAddress, arg_name="address")
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(responses={429: "RATE_LIMITED"})
-def request_password_reset(address: PasswordResetAddress) -> None:
+def request_password_reset(address: PasswordResetAddress) -> str:
     """Request a password reset
 
     Mails a code if the address belongs to an active user. The response is the same for every address.
     """
     password_resets.request_password_reset(address.email)
+    return ""
 
 
 @blueprint.post("/auth/password-resets/confirm")
