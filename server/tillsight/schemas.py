@@ -12,7 +12,8 @@ Name = Annotated[
 
 
 class Schema(BaseModel):
-    model_config = ConfigDict(from_attributes=True, json_schema_serialization_defaults_required=True)
+    # APIFlask would document what a model accepts; the app needs what it sends, such as decimals as strings.
+    model_config = ConfigDict(from_attributes=True, json_schema_mode_override="serialization")
 
 
 class RequestSchema(BaseModel):
