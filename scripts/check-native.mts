@@ -45,6 +45,7 @@ function runReactNative(...args: string[]): string {
     cwd: PROJECT_ROOT,
     env: { ...process.env, TILLSIGHT_API_URL: API_URL },
     encoding: 'utf8',
+    stdio: 'pipe',
   });
 }
 
@@ -131,6 +132,9 @@ try {
     const { size } = statSync(compileBytecode(bundlePath));
     console.log(`Release bundle (${platform}): ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
   }
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
 } finally {
   rmSync(outputDirectory, { recursive: true, force: true });
 }
