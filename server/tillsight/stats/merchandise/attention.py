@@ -6,6 +6,7 @@ from decimal import Decimal
 from itertools import zip_longest
 
 from tillsight.stats.formulas import calculate_percent
+from tillsight.stats.levels import Level, load_labels
 from tillsight.stats.merchandise.attention_schemas import (
     AttentionItem,
     InventoryShortageItem,
@@ -14,13 +15,17 @@ from tillsight.stats.merchandise.attention_schemas import (
     NegativeFlyerMarginItem,
     NegativeGroupMarginItem,
 )
+from tillsight.stats.merchandise.flyers import list_flyers, select_sales
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.names import build_name_sql
 from tillsight.stats.merchandise.queries import fetch_rows
-from tillsight.stats.merchandise.sources import select_flyer_sales
 from tillsight.stats.periods import Period, PeriodMode, get_preset_period
+from tillsight.stats.rollups.reader import read_sums
+from tillsight.stats.rollups.sources import SALES_BY_LEVEL, Source
+from tillsight.stats.rollups.sums import Amounts, Key
 from tillsight.stats.schemas import DateRange
-from tillsight.stats.scope import StatsScope
+from tillsight.stats.scope import StatsScope, is_archived
+from tillsight.stats.shop_status import load_statuses
 
 __all__ = ["AttentionItem", "list_attention_items"]
 
@@ -46,45 +51,57 @@ def list_missing_syncs(scope: StatsScope) -> list[MissingSyncItem]:
     shops = [shop for shop in scope.shops if shop.last_sync is None or scope.now - shop.last_sync >= MAX_SYNC_AGE]
     if not shops or scope.company.feed_last_sync is None:
         return []
-    sql = (
-        "SELECT pos_id, open FROM working_days WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND date = :d"
-    )
-    is_open = {row.pos_id: row.open for row in fetch_rows(scope, sql, d=scope.today)}
+    statuses = load_statuses(scope, "sale_docs", Period(scope.today, scope.today))
+    open_shops = {status.shop for status in statuses if status.open_days}
     return [
         MissingSyncItem(pos_id=shop.id, pos_name=shop.name, last_sync=shop.last_sync)
-        for shop in sorted(shops, key=lambda shop: (shop.last_sync or scope.now, shop.code))
-        if is_open.get(shop.id, scope.today.weekday() != 6) and (shop.archived_on or scope.today) >= scope.today
+        for shop in sorted(shops, key=lambda shop: shop.last_sync or scope.now)
+        if shop in open_shops
     ]
 
 
+def find_negative_margins(
+    scope: StatsScope, source: Source, period: Period, keys: tuple[str, ...]
+) -> dict[Key, Decimal]:
+    """Return the worst margins of `source` grouped by `keys`, in ascending order."""
+    [amounts] = read_sums(source, Amounts, scope, [period], keys)
+    margins = sorted((revenue - cost, key) for key, (revenue, cost) in amounts.items() if revenue < cost)
+    return {key: margin for margin, key in margins[:MAX_ITEM_COUNT]}
+
+
 def list_negative_group_margins(scope: StatsScope, period: Period) -> list[NegativeGroupMarginItem]:
-    sql = """
-        SELECT level1_code AS department_code, level2_code AS group_code, sum(revenue - cost) AS margin,
-               coalesce(max(level2_name), level2_code) AS group_name
-        FROM level_sales
-        WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND date BETWEEN :start AND :end AND level2_code <> ''
-        GROUP BY 1, 2 HAVING sum(revenue - cost) < 0 ORDER BY margin, 1, 2
-    """
-    rows = fetch_rows(scope, sql, start=period.start, end=period.end)
-    return [NegativeGroupMarginItem(**row._asdict(), period=DateRange.from_period(period)) for row in rows]
+    source = SALES_BY_LEVEL.filter_rows("level2_code <> ''")
+    margins = find_negative_margins(scope, source, period, ("level1_code", "level2_code"))
+    labels = load_labels(scope, {Level.group: set(margins)})
+    return [
+        NegativeGroupMarginItem(
+            department_code=department_code,
+            group_code=group_code,
+            group_name=labels[department_code, group_code]["name"],
+            margin=margin,
+            period=DateRange.from_period(period),
+        )
+        for (department_code, group_code), margin in margins.items()
+    ]
 
 
 def list_negative_flyer_margins(scope: StatsScope, period: Period) -> list[NegativeFlyerMarginItem]:
-    source = select_flyer_sales(scope, period)
-    sql = f"""
-        SELECT flyer_id, name AS flyer_name, margin
-        FROM (SELECT flyer_id, sum(revenue - cost) AS margin FROM {source.sql} sales GROUP BY flyer_id) margins
-        JOIN flyers USING (flyer_id)
-        WHERE company_id = :company_id AND :today BETWEEN start AND "end" AND margin < 0
-        ORDER BY margin, flyer_id
-    """
-    rows = fetch_rows(scope, sql, today=scope.today, **source.parameters)
-    return [NegativeFlyerMarginItem(**row._asdict(), period=DateRange.from_period(period)) for row in rows]
+    active_flyers = list_flyers(scope, Period(scope.today, scope.today))
+    if not active_flyers:
+        return []
+    names = {flyer.flyer_id: flyer.name for flyer in active_flyers}
+    margins = find_negative_margins(scope, select_sales(active_flyers), period, ("flyer_id",))
+    return [
+        NegativeFlyerMarginItem(
+            flyer_id=flyer_id, flyer_name=names[flyer_id], margin=margin, period=DateRange.from_period(period)
+        )
+        for (flyer_id,), margin in margins.items()
+    ]
 
 
 def list_inventory_shortages(scope: StatsScope) -> list[InventoryShortageItem]:
     """Only a group's latest count matters, so a recount withdraws the item."""
-    shop_names = {shop.id: shop.name for shop in scope.shops if (shop.archived_on or scope.today) >= scope.today}
+    shop_names = {shop.id: shop.name for shop in scope.shops if not is_archived(shop, scope.today)}
     rows = fetch_rows(
         scope,
         SHORTAGES_SQL,

@@ -1,16 +1,15 @@
 """The Flyers screen and one flyer's detail. Only the sales inside the period count."""
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date
-from decimal import Decimal
-from typing import NamedTuple
+from typing import Any
 
 from tillsight.errors import ApiError
-from tillsight.stats.comparison import build_comparison, build_metrics
-from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_percent
+from tillsight.stats.comparison import calculate_comparison_fields, calculate_metric_fields
+from tillsight.stats.formulas import calculate_delta_percent, calculate_percent
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.names import build_options, load_names
-from tillsight.stats.merchandise.queries import Record, fetch_rows
+from tillsight.stats.merchandise.queries import fetch_rows
 from tillsight.stats.merchandise.schemas import (
     FlyerDay,
     FlyerDetailResponse,
@@ -21,78 +20,56 @@ from tillsight.stats.merchandise.schemas import (
     FlyerSummary,
     FlyerTotals,
 )
-from tillsight.stats.merchandise.sources import select_flyer_sales
+from tillsight.stats.merchandise.sources import FLYER_SALES, FlyerSums
 from tillsight.stats.periods import ComparedPeriods, Period
-from tillsight.stats.schemas import DateRange
+from tillsight.stats.rollups.reader import read_sums
+from tillsight.stats.rollups.sources import Source
+from tillsight.stats.rollups.sums import Key, add_sums
+from tillsight.stats.schemas import get_period_response_fields
 from tillsight.stats.scope import StatsScope
 
-FLYERS_SQL = 'SELECT flyer_id, name, start, "end" FROM flyers WHERE company_id = :company_id'
-DAYS_SQL = """
-    SELECT date, sum(revenue), sum(cost), sum(qty) FROM flyer_sales
-    WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND date BETWEEN :start AND :end
-      AND flyer_id = :flyer_id AND (:group IS NULL OR group_code = :group)
-    GROUP BY date
+SELECT_FLYERS = """
+    SELECT flyer_id, name, start, "end", :today BETWEEN start AND "end" AS is_active
+    FROM flyers WHERE company_id = :company_id AND {condition} ORDER BY start DESC, flyer_id
 """
-
-
-class Amounts(NamedTuple):
-    revenue: Decimal = ZERO
-    cost: Decimal = ZERO
-    qty: Decimal = ZERO
-
-
-# The amounts of each group code.
-GroupSales = Mapping[str, Amounts]
-
-
-def sum_amounts(amounts: Iterable[Amounts]) -> Amounts:
-    return Amounts(*(sum(column, ZERO) for column in zip(*amounts, strict=True)))
-
-
-def filter_groups(sales: GroupSales, group: str | None) -> GroupSales:
-    return {code: amounts for code, amounts in sales.items() if group in (None, code)}
-
-
-def build_flyer_metrics(amounts: Amounts) -> FlyerMetrics:
-    return FlyerMetrics(**vars(build_metrics(amounts.revenue, amounts.cost)), qty=amounts.qty)
-
-
-def build_summary(flyer: Record, today: date) -> FlyerSummary:
-    return FlyerSummary(**flyer._asdict(), is_active=flyer.start <= today <= flyer.end)
+NO_SALES = FlyerSums()
 
 
 def list_flyers(scope: StatsScope, period: Period) -> list[FlyerSummary]:
-    sql = f'{FLYERS_SQL} AND start <= :end AND "end" >= :start ORDER BY start DESC, flyer_id'
-    return [build_summary(flyer, scope.today) for flyer in fetch_rows(scope, sql, start=period.start, end=period.end)]
+    sql = SELECT_FLYERS.format(condition='start <= :end AND "end" >= :start')
+    return [FlyerSummary.model_validate(row) for row in fetch_rows(scope, sql, start=period.start, end=period.end)]
 
 
 def find_flyer(scope: StatsScope, flyer_id: str) -> FlyerSummary:
-    flyers = fetch_rows(scope, f"{FLYERS_SQL} AND flyer_id = :flyer_id", flyer_id=flyer_id)
-    if not flyers:
+    rows = fetch_rows(scope, SELECT_FLYERS.format(condition="flyer_id = :flyer_id"), flyer_id=flyer_id)
+    if not rows:
         raise ApiError(404, "NOT_FOUND", f"The company has no flyer with id {flyer_id!r}.")
-    return build_summary(flyers[0], scope.today)
+    return FlyerSummary.model_validate(rows[0])
 
 
-def load_sales(scope: StatsScope, period: Period, flyers: Sequence[FlyerSummary]) -> Mapping[str, GroupSales]:
-    """Return the sales of each flyer id."""
-    sales: dict[str, dict[str, Amounts]] = {flyer.flyer_id: {} for flyer in flyers}
-    source = select_flyer_sales(scope, period)
-    sql = f"""
-        SELECT flyer_id, group_code, sum(revenue), sum(cost), sum(qty) FROM {source.sql} sales
-        WHERE flyer_id = ANY(:flyer_ids) GROUP BY flyer_id, group_code
-    """
-    for flyer_id, group_code, *amounts in fetch_rows(scope, sql, flyer_ids=list(sales), **source.parameters):
-        sales[flyer_id][group_code] = Amounts(*amounts)
-    return sales
+def select_sales(flyers: Sequence[FlyerSummary], group: str | None = None) -> Source:
+    source = FLYER_SALES.filter_rows("flyer_id = ANY(:flyer_ids)", flyer_ids=[flyer.flyer_id for flyer in flyers])
+    return source.filter_rows("group_code = :group", group=group) if group else source
 
 
-def sum_by_flyer(sales: Mapping[str, GroupSales], group: str | None) -> dict[str, Amounts]:
-    return {flyer_id: sum_amounts(filter_groups(groups, group).values()) for flyer_id, groups in sales.items()}
+def read_sales(scope: StatsScope, source: Source, period: Period, column: str) -> dict[Any, FlyerSums]:
+    """Return the sums for each value of `column`."""
+    [sums] = read_sums(source, FlyerSums, scope, [period], (column,))
+    return {value: item for (value,), item in sums.items()}
 
 
-def build_totals(flyer_count: int, current: Amounts, previous: Amounts) -> FlyerTotals:
+def calculate_flyer_fields(sums: FlyerSums) -> dict[str, Any]:
+    """Return the fields of `FlyerMetrics`."""
+    return calculate_metric_fields(sums.revenue, sums.cost) | {"qty": sums.qty}
+
+
+def calculate_row_fields(sums: FlyerSums, total: FlyerSums) -> dict[str, Any]:
+    return calculate_flyer_fields(sums) | {"revenue_share_percent": calculate_percent(sums.revenue, total.revenue)}
+
+
+def build_totals(flyer_count: int, current: FlyerSums, previous: FlyerSums) -> FlyerTotals:
     return FlyerTotals(
-        **vars(build_comparison(current.revenue, current.cost, previous.revenue, previous.cost)),
+        **calculate_comparison_fields(current.revenue, current.cost, previous.revenue, previous.cost),
         flyer_count=flyer_count,
         qty=current.qty,
         previous_qty=previous.qty,
@@ -100,63 +77,48 @@ def build_totals(flyer_count: int, current: Amounts, previous: Amounts) -> Flyer
     )
 
 
-def get_flyers(scope: StatsScope, periods: ComparedPeriods, group: str | None) -> FlyersResponse:
-    flyers = list_flyers(scope, periods.current)
-    sales = load_sales(scope, periods.current, flyers)
-    previous_sales = load_sales(scope, periods.previous, list_flyers(scope, periods.previous))
-    amounts = sum_by_flyer(sales, group)
-    total = sum_amounts(amounts.values())
-    rows = [
-        FlyerRow(
-            **vars(flyer),
-            **vars(build_flyer_metrics(amounts[flyer.flyer_id])),
-            revenue_share_percent=calculate_percent(amounts[flyer.flyer_id].revenue, total.revenue),
-        )
-        for flyer in flyers
-    ]
-    group_codes = {code for groups in sales.values() for code in groups}
+def add_listed_flyers(flyers: Iterable[FlyerSummary], sums: dict[Key, FlyerSums]) -> FlyerSums:
+    return add_sums(FlyerSums, (sums.get((flyer.flyer_id,), NO_SALES) for flyer in flyers))
+
+
+def build_flyers(scope: StatsScope, periods: ComparedPeriods, group: str | None) -> FlyersResponse:
+    flyers, previous_flyers = (list_flyers(scope, period) for period in periods)
+    source = select_sales([*flyers, *previous_flyers], group)
+    sales, previous_sales = read_sums(source, FlyerSums, scope, periods, ("flyer_id",))
+    total = add_listed_flyers(flyers, sales)
+    group_codes = read_sales(scope, select_sales(flyers), periods.current, "group_code")
     return FlyersResponse(
-        business_date=scope.today,
-        last_sync=scope.last_sync,
-        period=DateRange.from_period(periods.current),
-        previous_period=DateRange.from_period(periods.previous),
-        totals=build_totals(len(flyers), total, sum_amounts(sum_by_flyer(previous_sales, group).values())),
-        rows=rows,
+        **get_period_response_fields(scope, periods),
+        totals=build_totals(len(flyers), total, add_listed_flyers(previous_flyers, previous_sales)),
+        rows=[
+            FlyerRow(**dict(flyer), **calculate_row_fields(sales.get((flyer.flyer_id,), NO_SALES), total))
+            for flyer in flyers
+        ],
         group_options=build_options(load_names(scope, Dimension.group, group_codes)),
     )
 
 
 def list_days(scope: StatsScope, flyer: FlyerSummary, period: Period, group: str | None) -> list[FlyerDay]:
     running_period = Period(max(flyer.start, period.start), min(flyer.end, period.end))
-    amounts = dict.fromkeys(running_period.iterate_dates(), Amounts())
-    rows = fetch_rows(scope, DAYS_SQL, flyer_id=flyer.flyer_id, group=group, start=period.start, end=period.end)
-    amounts |= {day: Amounts(*values) for day, *values in rows}
-    return [FlyerDay(**vars(build_flyer_metrics(amounts[day])), date=day) for day in sorted(amounts)]
+    sales: dict[date, FlyerSums] = dict.fromkeys(running_period.iterate_dates(), NO_SALES)
+    sales |= read_sales(scope, select_sales([flyer], group).restrict_to_days(), period, "date")
+    return [FlyerDay(**calculate_flyer_fields(sales[day]), date=day) for day in sorted(sales)]
 
 
-def get_flyer(scope: StatsScope, flyer_id: str, periods: ComparedPeriods, group: str | None) -> FlyerDetailResponse:
+def build_flyer(scope: StatsScope, flyer_id: str, periods: ComparedPeriods, group: str | None) -> FlyerDetailResponse:
     flyer = find_flyer(scope, flyer_id)
-    sales = load_sales(scope, periods.current, [flyer])[flyer_id]
-    names = load_names(scope, Dimension.group, sales)
-    selected_sales = filter_groups(sales, group)
-    total = sum_amounts(selected_sales.values())
-    groups = [
-        FlyerGroupRow(
-            **vars(build_flyer_metrics(amounts)),
-            code=code,
-            name=names[code],
-            revenue_share_percent=calculate_percent(amounts.revenue, total.revenue),
-        )
-        for code, amounts in selected_sales.items()
-    ]
+    all_sales = read_sales(scope, select_sales([flyer]), periods.current, "group_code")
+    names = load_names(scope, Dimension.group, all_sales)
+    sales = {code: sums for code, sums in all_sales.items() if group in (None, code)}
+    total = add_sums(FlyerSums, sales.values())
     return FlyerDetailResponse(
-        business_date=scope.today,
-        last_sync=scope.last_sync,
-        period=DateRange.from_period(periods.current),
-        previous_period=DateRange.from_period(periods.previous),
+        **get_period_response_fields(scope, periods),
         flyer=flyer,
-        totals=build_flyer_metrics(total),
-        groups=sorted(groups, key=lambda row: (-row.revenue, row.code)),
+        totals=FlyerMetrics(**calculate_flyer_fields(total)),
+        groups=[
+            FlyerGroupRow(**calculate_row_fields(sales[code], total), code=code, name=names[code])
+            for code in sorted(sales, key=lambda code: (-sales[code].revenue, code))
+        ],
         days=list_days(scope, flyer, periods.current, group),
         group_options=build_options(names),
     )

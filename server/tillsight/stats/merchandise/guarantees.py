@@ -1,91 +1,75 @@
 """The Guarantees screen. A negative value is a cancellation, which reduces the count and the value."""
 
-from collections.abc import Iterable
 from decimal import Decimal
+from typing import Any
 
-from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_percent, calculate_ratio
-from tillsight.stats.merchandise.names import Operator, load_operator_names
-from tillsight.stats.merchandise.queries import fetch_rows
-from tillsight.stats.merchandise.schemas import GuaranteeComparison, GuaranteeMetrics, GuaranteeRow, GuaranteesResponse
-from tillsight.stats.merchandise.sources import select_guarantees
-from tillsight.stats.periods import ComparedPeriods, Period
-from tillsight.stats.schemas import DateRange
+from tillsight.stats.formulas import calculate_delta_percent, calculate_percent, calculate_ratio
+from tillsight.stats.merchandise.names import load_operator_names
+from tillsight.stats.merchandise.schemas import GuaranteeComparison, GuaranteeRow, GuaranteesResponse
+from tillsight.stats.merchandise.sources import GUARANTEES, GuaranteeSums
+from tillsight.stats.periods import ComparedPeriods
+from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
+from tillsight.stats.rollups.sums import add_sums
+from tillsight.stats.schemas import get_period_response_fields
 from tillsight.stats.scope import StatsScope
 
-
-def build_guarantee_metrics(count: int, value: Decimal, cancellation_count: int) -> GuaranteeMetrics:
-    return GuaranteeMetrics(
-        count=count, value=value, average_value=calculate_ratio(value, count), cancellation_count=cancellation_count
-    )
+NO_GUARANTEES = GuaranteeSums()
 
 
-NO_GUARANTEES = build_guarantee_metrics(0, ZERO, 0)
+def calculate_guarantee_fields(sums: GuaranteeSums) -> dict[str, Any]:
+    """Return the fields of `GuaranteeMetrics`."""
+    return {
+        "count": sums.net_count,
+        "value": sums.value,
+        "average_value": calculate_ratio(sums.value, sums.net_count),
+        "cancellation_count": sums.cancellation_count,
+    }
 
 
-def sum_metrics(operator_metrics: Iterable[GuaranteeMetrics]) -> GuaranteeMetrics:
-    items = list(operator_metrics)
-    return build_guarantee_metrics(
-        sum(item.count for item in items),
-        sum((item.value for item in items), ZERO),
-        sum(item.cancellation_count for item in items),
-    )
-
-
-def calculate_average_delta_percent(current: GuaranteeMetrics, previous: GuaranteeMetrics) -> Decimal | None:
-    """Scale both averages by the product of the counts, so that neither is rounded before the division."""
-    if current.count == 0 or previous.count == 0:
+def calculate_average_delta_percent(current: GuaranteeSums, previous: GuaranteeSums) -> Decimal | None:
+    """Scale both averages by the product of the counts, so that only the result is truncated."""
+    if not current.net_count or not previous.net_count:
         return None
-    sign = 1 if current.count * previous.count > 0 else -1
-    return calculate_delta_percent(sign * current.value * previous.count, sign * previous.value * current.count)
+    sign = 1 if current.net_count * previous.net_count > 0 else -1
+    return calculate_delta_percent(sign * current.value * previous.net_count, sign * previous.value * current.net_count)
 
 
-def compare_metrics(current: GuaranteeMetrics, previous: GuaranteeMetrics) -> GuaranteeComparison:
-    return GuaranteeComparison(
-        current=current,
-        previous=previous,
-        count_delta_percent=calculate_delta_percent(current.count, previous.count),
-        value_delta_percent=calculate_delta_percent(current.value, previous.value),
-        average_value_delta_percent=calculate_average_delta_percent(current, previous),
-    )
+def compare_guarantees(current: GuaranteeSums, previous: GuaranteeSums) -> dict[str, Any]:
+    """Return the fields of `GuaranteeComparison`."""
+    return {
+        "current": calculate_guarantee_fields(current),
+        "previous": calculate_guarantee_fields(previous),
+        "count_delta_percent": calculate_delta_percent(current.net_count, previous.net_count),
+        "value_delta_percent": calculate_delta_percent(current.value, previous.value),
+        "average_value_delta_percent": calculate_average_delta_percent(current, previous),
+    }
 
 
-def load_metrics(scope: StatsScope, period: Period) -> dict[Operator, GuaranteeMetrics]:
-    source = select_guarantees(period)
-    sql = f"""
-        SELECT pos_id, operator_code, sum(count), sum(value), sum(cancellation_count) FROM {source.sql} sales
-        GROUP BY pos_id, operator_code
-    """
-    rows = fetch_rows(scope, sql, **source.parameters)
-    return {(pos_id, code): build_guarantee_metrics(*values) for pos_id, code, *values in rows}
-
-
-def get_guarantees(scope: StatsScope, periods: ComparedPeriods) -> GuaranteesResponse:
-    previous = load_metrics(scope, periods.previous)
-    current = dict.fromkeys(previous, NO_GUARANTEES) | load_metrics(scope, periods.current)
-    totals = compare_metrics(sum_metrics(current.values()), sum_metrics(previous.values()))
-    shop_names = {shop.id: shop.name for shop in scope.shops}
-    operator_names = load_operator_names(scope, list(current))
+def build_guarantees(scope: StatsScope, periods: ComparedPeriods) -> GuaranteesResponse:
+    current, previous = read_sums(GUARANTEES, GuaranteeSums, scope, periods, (SHOP_INDEX, "operator_code"))
+    total, previous_total = (add_sums(GuaranteeSums, side.values()) for side in (current, previous))
+    current = dict.fromkeys(previous, NO_GUARANTEES) | current
+    operators = sorted(current, key=lambda operator: (-current[operator].value, operator))
+    shops = [(shop.id, shop.name) for shop in scope.shops]
 
     rows: list[GuaranteeRow] = []
     ranks: dict[Decimal, int] = {}
-    for operator in sorted(current, key=lambda key: (-current[key].value, shop_names[key[0]], key)):
-        pos_id, operator_code = operator
-        value = current[operator].value
+    for operator, operator_name in zip(operators, load_operator_names(scope, operators), strict=True):
+        shop_index, operator_code = operator
+        pos_id, pos_name = shops[shop_index]
+        sums = current[operator]
         row = GuaranteeRow(
-            **vars(compare_metrics(current[operator], previous.get(operator, NO_GUARANTEES))),
-            rank=ranks.setdefault(value, len(rows) + 1),
+            **compare_guarantees(sums, previous.get(operator, NO_GUARANTEES)),
+            rank=ranks.setdefault(sums.value, len(rows) + 1),
             pos_id=pos_id,
-            pos_name=shop_names[pos_id],
+            pos_name=pos_name,
             operator_code=operator_code,
-            operator_name=operator_names[operator],
-            value_share_percent=calculate_percent(value, totals.current.value),
+            operator_name=operator_name,
+            value_share_percent=calculate_percent(sums.value, total.value),
         )
         rows.append(row)
     return GuaranteesResponse(
-        business_date=scope.today,
-        last_sync=scope.last_sync,
-        period=DateRange.from_period(periods.current),
-        previous_period=DateRange.from_period(periods.previous),
-        totals=totals,
+        **get_period_response_fields(scope, periods),
+        totals=GuaranteeComparison(**compare_guarantees(total, previous_total)),
         rows=rows,
     )

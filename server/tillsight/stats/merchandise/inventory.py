@@ -19,7 +19,7 @@ from tillsight.stats.merchandise.schemas import (
     MonthlyMovement,
 )
 from tillsight.stats.periods import Period
-from tillsight.stats.schemas import DateRange
+from tillsight.stats.schemas import DateRange, get_response_fields
 from tillsight.stats.scope import StatsScope
 
 COUNTS_SQL = f"""
@@ -117,7 +117,7 @@ def build_totals(rows: Sequence[InventoryRow], movements: Movements) -> Inventor
     )
 
 
-def get_inventory(scope: StatsScope) -> InventoryResponse:
+def build_inventory(scope: StatsScope) -> InventoryResponse:
     window = get_window(scope.today)
     empty_movements = load_empty_movements(scope, window)
     group_movements = load_movements(scope, Dimension.group, window, empty_movements)
@@ -125,8 +125,7 @@ def get_inventory(scope: StatsScope) -> InventoryResponse:
     counts = fetch_rows(scope, COUNTS_SQL, start=window.start, end=window.end)
     rows = [build_row(count, group_movements.get(count.code, empty_movements)) for count in counts]
     return InventoryResponse(
-        business_date=scope.today,
-        last_sync=scope.last_sync,
+        **get_response_fields(scope),
         period=DateRange.from_period(window),
         totals=build_totals(rows, total_movements),
         rows=rows,

@@ -1,17 +1,13 @@
-"""The rollup tables of flyers, stock, inventory and guarantees."""
+"""The rollup tables of names, stock and inventory."""
 
 import datetime as dt
 from decimal import Decimal
 from enum import StrEnum
-from uuid import UUID
 
 from sqlalchemy import Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tillsight.feed.facts import ShopFact
-
-# The pos_id of the rows that sum all shops of a company.
-ALL_SHOPS = UUID(int=0)
 
 
 class Dimension(StrEnum):
@@ -38,7 +34,7 @@ class MerchandiseName(ShopFact):
 
 
 class StockSum(ShopFact):
-    """A month's stock rows, summed per group, per brand and, under the empty code, in total. Includes ALL_SHOPS."""
+    """A month's stock per group, per brand and, under the empty code, in total. Includes company rows."""
 
     __tablename__ = "stock_sums"
 

@@ -16,7 +16,3 @@ def list_months(today: date) -> list[date]:
 
 def get_window(today: date) -> Period:
     return Period(today + relativedelta(months=1 - MONTH_COUNT, day=1), today)
-
-
-def get_month_end(month: date) -> date:
-    return month + relativedelta(day=31)

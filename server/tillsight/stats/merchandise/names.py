@@ -1,15 +1,12 @@
 """The most recent names of groups, brands and operators, as sent by the shops of a scope."""
 
 from collections.abc import Iterable, Mapping, Sequence
-from uuid import UUID
 
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.queries import fetch_rows
 from tillsight.stats.merchandise.schemas import FilterOption
+from tillsight.stats.rollups.sums import Key
 from tillsight.stats.scope import StatsScope
-
-# A shop's id and one of its operator codes.
-Operator = tuple[UUID, str]
 
 
 def build_name_sql(dimension: Dimension, code: str, shops: str = "ANY(:pos_ids)") -> str:
@@ -28,16 +25,16 @@ def load_names(scope: StatsScope, dimension: Dimension, codes: Iterable[str]) ->
     return {row.code: row.name for row in fetch_rows(scope, sql, codes=list(codes))}
 
 
-def load_operator_names(scope: StatsScope, operators: Sequence[Operator]) -> dict[Operator, str]:
+def load_operator_names(scope: StatsScope, operators: Sequence[Key]) -> list[str]:
+    """Return the name of each `(shop index, operator code)` in `operators`."""
+    name_sql = build_name_sql(Dimension.operator, "operators.code", "(CAST(:pos_ids AS uuid[]))[shop_index + 1]")
     sql = f"""
-        SELECT {build_name_sql(Dimension.operator, "operators.code", "operators.pos_id")}
-        FROM unnest(CAST(:operator_pos_ids AS uuid[]), CAST(:codes AS text[])) WITH ORDINALITY operators (pos_id, code)
+        SELECT {name_sql} AS name
+        FROM unnest(CAST(:indexes AS integer[]), CAST(:codes AS text[])) WITH ORDINALITY operators (shop_index, code)
         ORDER BY ordinality
     """
-    rows = fetch_rows(
-        scope, sql, operator_pos_ids=[pos_id for pos_id, _ in operators], codes=[code for _, code in operators]
-    )
-    return {operator: name for operator, (name,) in zip(operators, rows, strict=True)}
+    rows = fetch_rows(scope, sql, indexes=[index for index, _ in operators], codes=[code for _, code in operators])
+    return [row.name for row in rows]
 
 
 def build_options(names: Mapping[str, str]) -> list[FilterOption]:

@@ -6,18 +6,19 @@ from typing import Any
 from sqlalchemy import Row, text
 
 from tillsight.database import db
-from tillsight.stats.merchandise.models import ALL_SHOPS
+from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
 from tillsight.stats.scope import StatsScope
 
 Record = Row[*tuple[Any, ...]]
 
 
 def fetch_rows(scope: StatsScope, sql: str, **parameters: object) -> Sequence[Record]:
-    """Run `sql` with the scope as `:company_id`, `:pos_ids` and, for rollups with ALL_SHOPS rows, `:summed_pos_ids`."""
+    """Run `sql` with `:company_id`, `:today`, `:pos_ids` and, for rollups with company rows, `:summed_pos_ids`."""
     pos_ids = scope.pos_ids
     scope_parameters = {
         "company_id": scope.company.id,
+        "today": scope.today,
         "pos_ids": pos_ids,
-        "summed_pos_ids": [ALL_SHOPS] if scope.is_whole_company else pos_ids,
+        "summed_pos_ids": [WHOLE_COMPANY_ID] if scope.is_whole_company else pos_ids,
     }
     return db.session.execute(text(sql), scope_parameters | parameters).all()

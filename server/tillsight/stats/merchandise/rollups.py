@@ -8,8 +8,11 @@ from uuid import UUID
 from sqlalchemy import text
 
 from tillsight.database import db
-from tillsight.stats.merchandise.models import ALL_SHOPS, Dimension
-from tillsight.stats.merchandise.months import get_month_end
+from tillsight.stats.merchandise.models import Dimension
+from tillsight.stats.merchandise.sources import FLYER_SALES, GUARANTEES
+from tillsight.stats.periods import get_whole_month
+from tillsight.stats.rollups.rebuild import rebuild_rollup
+from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
 
 TOUCHED_SHOPS = "company_id = :company_id AND pos_id = ANY(:pos_ids)"
 TOUCHED_DAYS = f"{TOUCHED_SHOPS} AND date BETWEEN :month AND :month_end"
@@ -39,7 +42,7 @@ STOCK_STATEMENTS = [
     build_insert_names("stock_months", Dimension.brand, "month"),
     """
     DELETE FROM stock_sums
-    WHERE company_id = :company_id AND pos_id = ANY(:pos_ids || :all_shops) AND dimension = ANY(:dimensions)
+    WHERE company_id = :company_id AND pos_id = ANY(:pos_ids || :whole_company_id) AND dimension = ANY(:dimensions)
       AND month = :month
     """,
     f"""
@@ -54,7 +57,7 @@ STOCK_STATEMENTS = [
     f"""
     INSERT INTO stock_sums (company_id, pos_id, dimension, month, code,
                             stock_value, stock_qty, avg_stock_value, purchased_value, sold_value)
-    SELECT :company_id, :all_shops, dimension, :month, code, {STOCK_SUMS}
+    SELECT :company_id, :whole_company_id, dimension, :month, code, {STOCK_SUMS}
     FROM stock_sums WHERE {COMPANY_SHOPS} AND dimension = ANY(:dimensions) AND month = :month
     GROUP BY dimension, code
     """,
@@ -82,6 +85,7 @@ FLYER_STATEMENTS = [DELETE_NAMES, build_insert_names("flyer_sales", Dimension.gr
 
 GUARANTEE_STATEMENTS = [DELETE_NAMES, build_insert_names("guarantees", Dimension.operator)]
 
+ROLLUP_BY_DATASET = {"flyer_sales": FLYER_SALES, "guarantees": GUARANTEES}
 STATEMENTS_BY_DATASET = {
     "flyer_sales": FLYER_STATEMENTS,
     "guarantees": GUARANTEE_STATEMENTS,
@@ -92,6 +96,9 @@ STATEMENTS_BY_DATASET = {
 
 def rebuild_merchandise_rollups(company_id: UUID, dataset: str, partitions: Collection[tuple[UUID, date]]) -> None:
     """Update the rollups of the replaced `(pos_id, date)` partitions, once their FeedPartition rows are stored."""
+    if dataset in ROLLUP_BY_DATASET:
+        rebuild_rollup(ROLLUP_BY_DATASET[dataset], company_id, partitions)
+
     shops_by_month: defaultdict[date, set[UUID]] = defaultdict(set)
     for pos_id, day in partitions:
         shops_by_month[day.replace(day=1)].add(pos_id)
@@ -101,10 +108,10 @@ def rebuild_merchandise_rollups(company_id: UUID, dataset: str, partitions: Coll
             "company_id": company_id,
             "dataset": dataset,
             "pos_ids": list(pos_ids),
-            "all_shops": ALL_SHOPS,
+            "whole_company_id": WHOLE_COMPANY_ID,
             "dimensions": list(Dimension),
             "month": month,
-            "month_end": get_month_end(month),
+            "month_end": get_whole_month(month).end,
         }
         for statement in STATEMENTS_BY_DATASET.get(dataset, []):
             db.session.execute(text(statement), parameters)

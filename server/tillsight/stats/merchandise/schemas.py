@@ -18,8 +18,7 @@ from tillsight.stats.schemas import (
     StatsResponse,
 )
 
-# PostgreSQL text cannot hold the NUL character.
-FilterCode = Annotated[str, Field(min_length=1, max_length=1000, pattern=r"^[^\x00]*$")]
+FilterCode = Annotated[str, Field(min_length=1)]
 
 
 class FilterOption(Schema):

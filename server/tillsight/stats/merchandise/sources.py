@@ -1,23 +1,53 @@
-"""The flyer sales and guarantees of a period, as SQL subqueries with their parameters."""
+"""The flyer sales and guarantees that statistics read. A shop's day rows come straight from the fact table."""
 
+from decimal import Decimal
 from typing import NamedTuple
 
-from tillsight.stats.periods import Period
-from tillsight.stats.scope import StatsScope
+from sqlalchemy import Text
+
+from tillsight.stats.formulas import ZERO
+from tillsight.stats.rollups.sources import Rollup
+from tillsight.stats.rollups.tables import define_table
 
 
-class Source(NamedTuple):
-    sql: str
-    parameters: dict[str, object]
+class FlyerSums(NamedTuple):
+    revenue: Decimal = ZERO
+    cost: Decimal = ZERO
+    qty: Decimal = ZERO
 
 
-def select_flyer_sales(scope: StatsScope, period: Period) -> Source:
-    sql = """(SELECT flyer_id, group_code, revenue, cost, qty FROM flyer_sales
-        WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND date BETWEEN :start AND :end)"""
-    return Source(sql, {"start": period.start, "end": period.end})
+class GuaranteeSums(NamedTuple):
+    net_count: int = 0
+    value: Decimal = ZERO
+    cancellation_count: int = 0
 
 
-def select_guarantees(period: Period) -> Source:
-    sql = """(SELECT pos_id, operator_code, sign(value)::int AS count, value, (value < 0)::int AS cancellation_count
-        FROM guarantees WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND date BETWEEN :start AND :end)"""
-    return Source(sql, {"start": period.start, "end": period.end})
+FLYER_SALES = Rollup(
+    table=define_table("flyer_rollups", {"flyer_id": Text(), "group_code": Text()}, FlyerSums._fields),
+    relation="""(
+        SELECT company_id, span, pos_id, date, flyer_id, group_code, revenue, cost, qty FROM flyer_rollups
+        UNION ALL
+        SELECT company_id, 'day'::rollup_span, pos_id, date, flyer_id, group_code,
+            revenue::numeric, cost::numeric, qty::numeric
+        FROM flyer_sales
+    )""",
+    keys=("flyer_id", "group_code"),
+    measures=FlyerSums._fields,
+    day_source=None,
+)
+
+GUARANTEES = Rollup(
+    table=define_table("guarantee_rollups", {"operator_code": Text()}, GuaranteeSums._fields),
+    relation="""(
+        SELECT company_id, span, pos_id, date, operator_code, net_count, value, cancellation_count
+        FROM guarantee_rollups
+        UNION ALL
+        SELECT company_id, 'day'::rollup_span, pos_id, date, operator_code,
+            sign(value)::bigint, value::numeric, (value < 0)::integer::bigint
+        FROM guarantees
+    )""",
+    keys=("operator_code",),
+    measures=GuaranteeSums._fields,
+    has_company_rows=False,
+    day_source=None,
+)

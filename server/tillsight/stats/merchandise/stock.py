@@ -8,7 +8,7 @@ from tillsight.stats.merchandise.names import build_name_sql, build_options
 from tillsight.stats.merchandise.queries import fetch_rows
 from tillsight.stats.merchandise.schemas import FilterOption, StockResponse
 from tillsight.stats.merchandise.stock_formulas import ShopStock, Snapshot, build_month_row, build_totals
-from tillsight.stats.schemas import DateRange
+from tillsight.stats.schemas import DateRange, get_response_fields
 from tillsight.stats.scope import StatsScope
 
 # A shop's last MONTH_COUNT reports cover the window, or include the one that carries forward into it.
@@ -34,10 +34,8 @@ FACTS_SOURCE = "stock_months WHERE group_code = :group AND brand_code = :brand"
 def load_shop_stocks(scope: StatsScope, group: str | None, brand: str | None) -> list[ShopStock]:
     sql = SNAPSHOTS_SQL.format(source=FACTS_SOURCE if group and brand else SUMS_SOURCE)
     dimension = Dimension.group if group else Dimension.brand if brand else Dimension.total
-    rows = fetch_rows(
-        scope, sql, today=scope.today, dimension=dimension, code=group or brand or "", group=group, brand=brand
-    )
-    shops = [ShopStock(shop.archived_on, {}) for shop in scope.shops]
+    rows = fetch_rows(scope, sql, dimension=dimension, code=group or brand or "", group=group, brand=brand)
+    shops = [ShopStock(shop, {}) for shop in scope.shops]
     for position, month, *values in rows:
         shops[position - 1].snapshots[month] = Snapshot(*values)
     return shops
@@ -61,11 +59,11 @@ def load_options(scope: StatsScope, dimension: Dimension, first_month: date) -> 
               AND month BETWEEN :first_month AND :today
         ) codes
     """
-    rows = fetch_rows(scope, sql, dimension=dimension, first_month=first_month, today=scope.today)
+    rows = fetch_rows(scope, sql, dimension=dimension, first_month=first_month)
     return build_options({row.code: row.name for row in rows})
 
 
-def get_stock(scope: StatsScope, group: str | None, brand: str | None) -> StockResponse:
+def build_stock(scope: StatsScope, group: str | None, brand: str | None) -> StockResponse:
     window = get_window(scope.today)
     shops = load_shop_stocks(scope, group, brand)
     rows = [build_month_row(shops, month, scope.today) for month in list_months(scope.today)]
@@ -73,8 +71,7 @@ def get_stock(scope: StatsScope, group: str | None, brand: str | None) -> StockR
     first_month = get_first_shown_month(shops, window.start)
     has_monthly_figures = any(row.stock_value or row.stock_qty or row.purchased_value or row.sold_value for row in rows)
     return StockResponse(
-        business_date=scope.today,
-        last_sync=scope.last_sync,
+        **get_response_fields(scope),
         period=DateRange.from_period(window),
         has_data=has_monthly_figures or totals.average_stock_value != 0,
         totals=totals,

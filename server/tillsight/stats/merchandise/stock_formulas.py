@@ -1,6 +1,5 @@
 """Stock figures from each shop's monthly snapshots. Snapshots are summed across shops, never across months."""
 
-from calendar import monthrange
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -8,9 +7,12 @@ from decimal import Decimal
 from fractions import Fraction
 from typing import NamedTuple
 
-from tillsight.stats.formulas import ZERO, calculate_ratio
-from tillsight.stats.merchandise.months import MONTH_COUNT, get_month_end
+from tillsight.companies.models import PointOfSale
+from tillsight.stats.formulas import ZERO, convert_fraction
+from tillsight.stats.merchandise.months import MONTH_COUNT
 from tillsight.stats.merchandise.schemas import StockMonthRow, StockTotals
+from tillsight.stats.periods import get_whole_month
+from tillsight.stats.scope import is_archived
 
 COVER_MONTH_COUNT = 3
 
@@ -25,12 +27,12 @@ class Snapshot(NamedTuple):
 
 @dataclass(frozen=True)
 class ShopStock:
-    archived_on: date | None
+    point_of_sale: PointOfSale
     # The reported months in ascending order, including those in which no row matches the filters.
     snapshots: dict[date, Snapshot]
 
     def is_closed_on(self, day: date) -> bool:
-        return self.archived_on is not None and self.archived_on < day
+        return is_archived(self.point_of_sale, day)
 
     def find_snapshot(self, month: date) -> Snapshot | None:
         """Return the snapshot of `month` or, without one, the latest earlier snapshot."""
@@ -47,7 +49,7 @@ def sum_reported(values: Sequence[Decimal]) -> Decimal | None:
 
 
 def build_month_row(shops: Sequence[ShopStock], month: date, today: date) -> StockMonthRow:
-    stock_date = min(get_month_end(month), today)
+    stock_date = min(get_whole_month(month).end, today)
     open_shops = [shop for shop in shops if not shop.is_closed_on(stock_date)]
     held = [snapshot for shop in open_shops if (snapshot := shop.find_snapshot(month))]
     reported = [shop.snapshots[month] for shop in shops if month in shop.snapshots]
@@ -79,14 +81,14 @@ def calculate_annual_sales(shop: ShopStock, months: Sequence[date]) -> Fraction:
 
 
 def calculate_daily_sales(shop: ShopStock, months: Sequence[date]) -> Fraction:
-    day_count = sum(monthrange(month.year, month.month)[1] for month in months if month in shop.snapshots)
+    day_count = sum(get_whole_month(month).day_count for month in months if month in shop.snapshots)
     sold_value = sum((snapshot.sold_value for snapshot in shop.list_snapshots(months)), ZERO)
     return Fraction(sold_value) / day_count if day_count else Fraction(0)
 
 
 def divide_fractions(numerator: Fraction, denominator: Fraction) -> Decimal | None:
     """Return None unless `denominator` is positive: a negative stock or sales rate gives no meaningful ratio."""
-    return calculate_ratio(*(numerator / denominator).as_integer_ratio()) if denominator > 0 else None
+    return convert_fraction(numerator / denominator) if denominator > 0 else None
 
 
 def build_totals(shops: Sequence[ShopStock], rows: Sequence[StockMonthRow], today: date) -> StockTotals:
@@ -103,7 +105,7 @@ def build_totals(shops: Sequence[ShopStock], rows: Sequence[StockMonthRow], toda
     return StockTotals(
         stock_value=stock_value,
         stock_qty=rows[-1].stock_qty or ZERO,
-        average_stock_value=calculate_ratio(*average_stock.as_integer_ratio()) or ZERO,
+        average_stock_value=convert_fraction(average_stock),
         turnover=divide_fractions(annual_sales, average_stock) if has_complete_month else None,
         days_of_cover=divide_fractions(Fraction(stock_value), daily_sales),
         purchased_value=sum((row.purchased_value or ZERO for row in rows), ZERO),

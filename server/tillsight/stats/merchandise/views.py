@@ -22,9 +22,9 @@ blueprint = APIBlueprint("merchandise", __name__, url_prefix="/stats")
 
 
 class TextConverter(BaseConverter):
-    """Matches any text that PostgreSQL can store. Unlike `path`, it accepts a leading slash."""
+    """Matches any text. Unlike `path`, it accepts a leading slash and line breaks."""
 
-    regex = r"[^\x00]+"
+    regex = r"[\s\S]+"
     part_isolating = False
 
 
@@ -40,7 +40,7 @@ def register_text_converter(state: BlueprintSetupState) -> None:
 @blueprint.doc(responses=[403])
 def get_flyers(query: FlyerQuery) -> FlyersResponse:
     scope = build_scope(get_current_user(), query.pos)
-    return flyers.get_flyers(scope, query.resolve_periods(scope.today), query.group)
+    return flyers.build_flyers(scope, query.resolve_periods(scope.today), query.group)
 
 
 @blueprint.get("/flyers/<text:id>")
@@ -50,7 +50,7 @@ def get_flyers(query: FlyerQuery) -> FlyersResponse:
 @blueprint.doc(responses=[403])
 def get_flyer(id: str, query: FlyerQuery) -> FlyerDetailResponse:
     scope = build_scope(get_current_user(), query.pos)
-    return flyers.get_flyer(scope, id, query.resolve_periods(scope.today), query.group)
+    return flyers.build_flyer(scope, id, query.resolve_periods(scope.today), query.group)
 
 
 @blueprint.get("/stock")
@@ -59,7 +59,7 @@ def get_flyer(id: str, query: FlyerQuery) -> FlyerDetailResponse:
 @blueprint.output(StockResponse)
 @blueprint.doc(responses=[403])
 def get_stock(query: StockQuery) -> StockResponse:
-    return stock.get_stock(build_scope(get_current_user(), query.pos), query.group, query.brand)
+    return stock.build_stock(build_scope(get_current_user(), query.pos), query.group, query.brand)
 
 
 @blueprint.get("/inventory")
@@ -68,7 +68,7 @@ def get_stock(query: StockQuery) -> StockResponse:
 @blueprint.output(InventoryResponse)
 @blueprint.doc(responses=[403])
 def get_inventory(query: ShopQuery) -> InventoryResponse:
-    return inventory.get_inventory(build_scope(get_current_user(), query.pos))
+    return inventory.build_inventory(build_scope(get_current_user(), query.pos))
 
 
 @blueprint.get("/guarantees")
@@ -78,4 +78,4 @@ def get_inventory(query: ShopQuery) -> InventoryResponse:
 @blueprint.doc(responses=[403])
 def get_guarantees(query: PeriodQuery) -> GuaranteesResponse:
     scope = build_scope(get_current_user(), query.pos)
-    return guarantees.get_guarantees(scope, query.resolve_periods(scope.today))
+    return guarantees.build_guarantees(scope, query.resolve_periods(scope.today))
