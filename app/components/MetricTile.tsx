@@ -1,0 +1,75 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DecimalValue } from '@/api/types';
+import { spacing, usePageMetrics } from '@/config/layout';
+import { Card } from './Card';
+import { DeltaBadge, type DeltaKind } from './DeltaBadge';
+import { FittedText } from './FittedText';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
+
+interface Props {
+  icon: IconName;
+  label: string;
+  value: string;
+  /** Last year's value, or a note. */
+  caption?: string;
+  /** Omit it for a figure without a comparison; null shows a dash. */
+  delta?: DecimalValue;
+  deltaKind?: DeltaKind;
+  testID?: string;
+}
+
+export function useTileWidth(): number {
+  const { contentWidth, fontScale } = usePageMetrics();
+  return fontScale >= SINGLE_COLUMN_FONT_SCALE ? contentWidth : Math.floor((contentWidth - spacing.gap) / 2);
+}
+
+export function MetricTile({ icon, label, value, caption, delta, deltaKind, testID }: Props): ReactElement {
+  const width = useTileWidth();
+  return (
+    <Card style={{ width }} testID={testID}>
+      <View accessible style={styles.content}>
+        <View style={styles.labelRow}>
+          <Icon name={icon} size={14} color="primary" />
+          <Text variant="caption" color="secondaryText" style={styles.text}>
+            {label}
+          </Text>
+        </View>
+        <FittedText variant="figure" maxWidth={width - 2 * spacing.card}>
+          {value}
+        </FittedText>
+        <View style={styles.footer}>
+          {caption !== undefined && (
+            <Text variant="caption" color="secondaryText" style={styles.text}>
+              {caption}
+            </Text>
+          )}
+          {delta !== undefined && <DeltaBadge value={delta} kind={deltaKind} />}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+/** Lays tiles out in two columns, or in one when the text is large. */
+export function TileGrid({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  content: { gap: 4 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+    minHeight: 20,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/format/FormatContext';
+import { useAppDispatch, useProfile, useSelectedShop } from '@/store/hooks';
+import { shopSelected } from '@/store/session';
+import type { Option } from './OptionSheet';
+import { SelectPill } from './SelectPill';
+
+export function PosSelector(): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortInstant } = useFormat();
+  const dispatch = useAppDispatch();
+  const { shops } = useProfile();
+  const selectedShop = useSelectedShop();
+
+  const options: Option<string | null>[] = [
+    {
+      value: null,
+      label: t('common.companyTotal'),
+      caption: t('common.shopCount', { count: shops.length }),
+      icon: 'domain',
+    },
+    ...shops.map((shop) => ({
+      value: shop.id,
+      label: shop.name,
+      caption: shop.last_sync ? t('common.lastSync', { time: formatShortInstant(shop.last_sync) }) : t('common.noSync'),
+      icon: 'store' as const,
+    })),
+  ];
+
+  return (
+    <SelectPill
+      title={t('common.pointOfSale')}
+      options={options}
+      value={selectedShop?.id ?? null}
+      onChange={(posId) => dispatch(shopSelected(posId))}
+      testID="pos-selector"
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { usePageMetrics } from '@/config/layout';
+import { createThemedStyles } from '@/config/theme';
+import { estimateTextWidth, textVariants } from '@/config/typography';
+import { ScaledText } from '../ScaledText';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const LABEL_SHARE = 0.32;
+const MAX_VALUE_SHARE = 0.4;
+const MIN_BAR_WIDTH = 2;
+const GAP = 8;
+
+export interface DivergingBar {
+  key: string;
+  label: string;
+  value: number;
+  /** The formatted value, with its sign. */
+  text: string;
+  onPress(): void;
+}
+
+/** Horizontal bars on both sides of zero: gains to the right, losses to the left. */
+export function DivergingBars({ bars }: { bars: readonly DivergingBar[] }): ReactElement {
+  const styles = useStyles();
+  const { cardWidth, fontScale } = usePageMetrics();
+  const textWidth = Math.max(1, ...bars.map(({ text }) => estimateTextWidth(text, textVariants.label.fontSize)));
+  const textScale = Math.min(fontScale, (cardWidth * MAX_VALUE_SHARE) / textWidth);
+  const labelWidth = cardWidth * LABEL_SHARE;
+  const trackWidth = cardWidth - labelWidth - textWidth * textScale - 2 * GAP;
+
+  const minimum = Math.min(0, ...bars.map(({ value }) => value));
+  const maximum = Math.max(0, ...bars.map(({ value }) => value));
+  const unitWidth = trackWidth / (maximum - minimum || 1);
+  const zeroX = -minimum * unitWidth;
+
+  return (
+    <View>
+      {bars.map(({ key, label, value, text, onPress }) => {
+        const width = value === 0 ? 0 : Math.max(Math.abs(value) * unitWidth, MIN_BAR_WIDTH);
+        const position = { width, marginLeft: value < 0 ? zeroX - width : zeroX };
+        return (
+          <Touchable
+            key={key}
+            aria-label={`${label}, ${text}`}
+            onPress={onPress}
+            style={styles.row}
+            testID={`bar-${key}`}
+          >
+            <Text variant="caption" color="secondaryText" numberOfLines={2} style={{ width: labelWidth }}>
+              {label}
+            </Text>
+            <View style={[styles.track, { width: trackWidth }]}>
+              <View style={[styles.zeroLine, { left: zeroX }]} />
+              <View style={[styles.bar, value < 0 ? styles.negative : styles.positive, position]} />
+            </View>
+            <ScaledText scale={textScale} variant="label" weight="medium" align="right" style={styles.value}>
+              {text}
+            </ScaledText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  track: { alignSelf: 'stretch', justifyContent: 'center' },
+  zeroLine: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.previousSeries },
+  bar: { height: 16, borderRadius: 3 },
+  positive: { backgroundColor: colors.positive },
+  negative: { backgroundColor: colors.negative },
+  value: { flex: 1 },
+}));

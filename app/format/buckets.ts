@@ -1,0 +1,36 @@
+import type { Schemas } from '@/api/types';
+import { capitalize, type DateFormat } from './dates';
+
+const MAX_WEEKDAY_LABEL_COUNT = 7;
+
+export interface LabelledBucket<Bucket> {
+  bucket: Bucket;
+  /** For a chart's axis. */
+  short: string;
+  /** For a tooltip or a table row. */
+  long: string;
+  /** Orders the buckets in time, and identifies one in a CSV file. */
+  iso: string;
+}
+
+/** Labels the hours, days or months of a period. */
+export function labelBuckets<Bucket extends { date: string; hour: number | null }>(
+  buckets: Bucket[],
+  granularity: Schemas['Granularity'],
+  { formatDate, formatHour, formatHourRange }: DateFormat
+): LabelledBucket<Bucket>[] {
+  const dayStyle = buckets.length <= MAX_WEEKDAY_LABEL_COUNT ? 'weekday' : 'day';
+  const isMonthly = granularity === 'month';
+  return buckets.map((bucket) => {
+    const { date, hour } = bucket;
+    if (hour !== null) {
+      return { bucket, short: String(hour), long: formatHourRange(hour), iso: `${date} ${formatHour(hour)}` };
+    }
+    return {
+      bucket,
+      short: formatDate(date, isMonthly ? 'shortMonth' : dayStyle),
+      long: capitalize(formatDate(date, isMonthly ? 'shortMonthYear' : 'weekdayDayMonth')),
+      iso: date,
+    };
+  });
+}

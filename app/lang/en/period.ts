@@ -1,0 +1,28 @@
+export const period = {
+  previous: 'Previous period',
+  next: 'Next period',
+  chooseDate: 'Choose a date',
+  chooseRange: 'Choose dates',
+  to: 'To',
+  showRange: 'Show these dates',
+  rangeLength_one: '{{count}} day · at most {{limit}}',
+  rangeLength_other: '{{count}} days · at most {{limit}}',
+  weekOf: 'Week of {{date}}',
+  from: 'From',
+  presets: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    sevenDays: '7 days',
+    rollingWeek: 'Rolling week',
+    fixedWeek: 'Fixed week',
+    month: 'Month',
+    year: 'Year',
+  },
+  units: {
+    hour: 'Hour',
+    day: 'Day',
+    week: 'Week',
+    month: 'Month',
+    year: 'Year',
+  },
+};

@@ -1,0 +1,17 @@
+export const screens = {
+  home: 'Home',
+  profitability: 'Profitability',
+  levels: 'Margins',
+  cashDesks: 'Cash desks',
+  sales: 'Sales',
+  more: 'More',
+  forecast: 'Forecast',
+  shops: 'Shop comparison',
+  flyers: 'Flyers',
+  stock: 'Stock',
+  inventory: 'Inventory check',
+  guarantees: 'Guarantees',
+  exports: 'Exports',
+  settings: 'Settings',
+  admin: 'Admin',
+};

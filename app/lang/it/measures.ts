@@ -1,0 +1,6 @@
+export const measures = {
+  revenue: 'Ricavi',
+  cost: 'Costo',
+  margin: 'Margine',
+  margin_percent: 'Margine %',
+};

@@ -1,0 +1,28 @@
+export const period = {
+  previous: 'Periodo precedente',
+  next: 'Periodo successivo',
+  chooseDate: 'Scegli una data',
+  chooseRange: 'Scegli le date',
+  to: 'Al',
+  showRange: 'Mostra queste date',
+  rangeLength_one: '{{count}} giorno · massimo {{limit}}',
+  rangeLength_other: '{{count}} giorni · massimo {{limit}}',
+  weekOf: 'Settimana del {{date}}',
+  from: 'Dal',
+  presets: {
+    today: 'Oggi',
+    yesterday: 'Ieri',
+    sevenDays: '7 giorni',
+    rollingWeek: 'Sett. mobile',
+    fixedWeek: 'Sett. fissa',
+    month: 'Mese',
+    year: 'Anno',
+  },
+  units: {
+    hour: 'Ora',
+    day: 'Giorno',
+    week: 'Settimana',
+    month: 'Mese',
+    year: 'Anno',
+  },
+};

@@ -1,0 +1,17 @@
+export const screens = {
+  home: 'Home',
+  profitability: 'Redditività',
+  levels: 'Margini',
+  cashDesks: 'Casse',
+  sales: 'Vendite',
+  more: 'Altro',
+  forecast: 'Previsione',
+  shops: 'Confronto negozi',
+  flyers: 'Volantini',
+  stock: 'Magazzino',
+  inventory: 'Inventario',
+  guarantees: 'Garanzie',
+  exports: 'Esportazioni',
+  settings: 'Impostazioni',
+  admin: 'Amministrazione',
+};

@@ -1,0 +1,6 @@
+export const table = {
+  sortBy: 'Ordina per {{column}}',
+  sortedAscending: '{{column}}, ordine crescente',
+  sortedDescending: '{{column}}, ordine decrescente',
+  deltaOf: '{{column}} vs anno prec.',
+};

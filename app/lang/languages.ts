@@ -1,0 +1,9 @@
+export const LANGUAGES = ['en', 'it'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** Returns the first supported language of the phone's `languageTags`, or English. */
+export function findLanguage(languageTags: string[]): Language {
+  const [language = 'en'] = languageTags.flatMap((tag) => LANGUAGES.filter((code) => tag.split('-')[0] === code));
+  return language;
+}

@@ -1,0 +1,3 @@
+export function AcceptInvitationScreen(): null {
+  return null;
+}

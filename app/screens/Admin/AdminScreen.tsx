@@ -1,0 +1,3 @@
+export function AdminScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CashDesksScreen(): null {
+  return null;
+}

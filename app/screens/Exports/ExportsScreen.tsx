@@ -1,0 +1,3 @@
+export function ExportsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FlyerDetailScreen(): null {
+  return null;
+}

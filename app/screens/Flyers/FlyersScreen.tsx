@@ -1,0 +1,3 @@
+export function FlyersScreen(): null {
+  return null;
+}

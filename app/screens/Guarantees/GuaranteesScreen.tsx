@@ -1,0 +1,3 @@
+export function GuaranteesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShopsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StockScreen(): null {
+  return null;
+}
