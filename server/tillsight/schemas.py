@@ -1,6 +1,6 @@
 """The base classes of request and response bodies, and the field types that several domains share."""
 
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import BaseModel, ConfigDict, StringConstraints
 
@@ -12,8 +12,13 @@ Name = Annotated[
 
 
 class Schema(BaseModel):
-    # APIFlask would document what a model accepts; the app needs what it sends, such as decimals as strings.
-    model_config = ConfigDict(from_attributes=True, json_schema_mode_override="serialization")
+    model_config = ConfigDict(from_attributes=True)
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        """Document what the model sends, such as decimals as strings. APIFlask asks for what it accepts."""
+        kwargs["mode"] = "serialization"
+        return super().model_json_schema(*args, **kwargs)
 
 
 class RequestSchema(BaseModel):
