@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   back: { marginLeft: BACK_BUTTON_WIDTH - TOUCH_TARGET },
   title: { flexShrink: 0, marginRight: 8 },
   actions: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  subtitle: { marginTop: -3 },
+  subtitle: { marginTop: -3, marginBottom: 4 },
   indented: { marginLeft: BACK_BUTTON_WIDTH, marginTop: -6 },
 });

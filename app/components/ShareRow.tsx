@@ -23,7 +23,7 @@ export function ShareRow({ label, caption, value, delta, deltaKind, sharePercent
     <Container accessible style={styles.row} {...(onPress && { onPress })}>
       <View style={styles.line}>
         <View style={styles.names}>
-          <Text variant="label" weight="medium" numberOfLines={2}>
+          <Text variant="label" weight="medium">
             {label}
           </Text>
           {caption !== undefined && (

@@ -1,4 +1,4 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import { api } from '@/api/api';
 import { ApiClient } from '@/api/client';
@@ -24,26 +24,11 @@ export function createStore(device: DeviceServices): { store: Store; persistor: 
     deserialize: false,
   };
 
-  const client = new ApiClient(device.apiUrl, device.tokenStorage, (error) => {
- store.dispatch(signOut(error.code));
- });
-  const services: Services = { device, client };
+  const client = new ApiClient(device.apiUrl, device.tokenStorage, (error) => endSession(error.code));
 
-  const store = configureStore({
-    reducer: {
-      [api.reducerPath]: api.reducer,
-      exports: persistReducer({ ...persistConfig, key: 'exports' }, exportsSlice.reducer),
-      results: persistReducer(resultsConfig, resultsSlice.reducer),
-      session: persistReducer({ ...persistConfig, key: 'session', blacklist: ['signOutReason'] }, sessionSlice.reducer),
-      settings: persistReducer({ ...persistConfig, key: 'settings' }, settingsSlice.reducer),
-    },
-    // redux-persist's actions carry functions, and Immer already freezes the state.
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: services },
-        serializableCheck: false,
-        immutableCheck: false,
-      }).concat(api.middleware),
-  });
+  function endSession(reason: string): void {
+    store.dispatch(signOut(reason));
+  }
+
   return { store, persistor: persistStore(store) };
 }

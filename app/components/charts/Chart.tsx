@@ -14,9 +14,8 @@ import { useChartSelection } from './useChartSelection';
 const AXIS_FONT_SIZE = 11;
 const AXIS_HEIGHT = 22;
 const LABEL_GAP = 5;
-const PLOT_TOP = 24;
-/** The tooltip covers the card's header rather than the marks. */
-const TOOLTIP_TOP = -26;
+const PLOT_TOP = 34;
+const TOOLTIP_TOP = 2;
 
 export interface ChartProps {
   /** One short axis label for each category. */
@@ -36,7 +35,7 @@ export interface ChartProps {
 
 /** Bars and lines over categories, as wide as a card's content. The selection is local, so dragging renders only this. */
 export function Chart(props: ChartProps): ReactElement {
-  const { labels, series, isStacked = false, getTooltip, summary, tickSuffix = '', height = 190, isOnPrimary } = props;
+  const { labels, series, isStacked = false, getTooltip, summary, tickSuffix = '', height = 200, isOnPrimary } = props;
   const { colors } = useTheme();
   const { formatCompact } = useFormat();
   const { cardWidth: width } = usePageMetrics();

@@ -92,7 +92,7 @@ const MemoizedRow = memo(function Row(props: Props): ReactElement {
       {isParent && <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} size={CHEVRON_WIDTH} color="primary" />}
       <View style={styles.names}>
         <View style={styles.nameLine}>
-          <Text variant="label" weight={LABEL_WEIGHTS[role]} numberOfLines={3} style={styles.name}>
+          <Text variant="label" weight={LABEL_WEIGHTS[role]} style={styles.name}>
             {row.label}
           </Text>
           {!isParent && onPress && <Icon name="chevron-right" size={16} color="secondaryText" />}

@@ -57,7 +57,11 @@ function findWidestValues(rows: TableRow[], column: TableColumn): number[] {
 
 function measureColumn(column: TableColumn, rows: TableRow[], format: NumberFormat): ColumnLayout {
   const isMoney = column.kind === 'amount' || column.kind === 'price';
-  const headerTitle = isMoney ? `${column.title} ${format.currencySymbol}` : column.title;
+  // A one-character unit stays on the line of the last word.
+  const headerTitle = (isMoney ? `${column.title} ${format.currencySymbol}` : column.title).replace(
+    / (?=\S$)/,
+    '\u00A0'
+  );
   const isBadge = column.kind === 'delta';
   const { fontSize } = isBadge ? textVariants.caption : textVariants.label;
 

@@ -8,9 +8,13 @@ import type { ChartSeries } from '@/components/charts/geometry';
 import { useFormat } from '@/format/FormatContext';
 
 /** The day's cumulative revenue against last year's. */
-export function RevenueCurve({ data: { hours, today } }: { data: Schemas['HomeResponse'] }): ReactElement {
+export function RevenueCurve({ data }: { data: Schemas['HomeResponse'] }): ReactElement {
   const { t } = useTranslation();
   const { formatCurrency, formatDate, formatHour } = useFormat();
+
+  const { hours, today } = data;
+  // The hour of the last sync is incomplete, and would flatten the end of the curve.
+  const cutoffHour = data.intraday_comparison?.cutoff_hour ?? Infinity;
 
   // Each value belongs to the end of its hour, so the curves start from zero at the beginning of the first one.
   const firstHour = hours[0]?.hour ?? 0;
@@ -19,7 +23,7 @@ export function RevenueCurve({ data: { hours, today } }: { data: Schemas['HomeRe
     label: formatDate(today.date, 'year'),
     color: 'onPrimary',
     type: 'area',
-    values: [0, ...hours.map((hour) => hour.revenue)],
+    values: [0, ...hours.map(({ hour, revenue }) => (hour < cutoffHour ? revenue : null))],
   };
   const previous: ChartSeries = {
     label: t('common.lastYear'),

@@ -7,6 +7,7 @@ import { MeasureSelect } from '@/components/charts/MeasureSelect';
 import { labelBuckets } from '@/format/buckets';
 import { useFormat } from '@/format/FormatContext';
 import { formatMeasure, formatMeasureDelta, getComparisonCell, MEASURE_NAMES, type Measure } from '@/format/measures';
+import { getBucketCell } from './getBucketCell';
 
 interface Props {
   data: Schemas['ProfitabilityResponse'];
@@ -18,7 +19,7 @@ export function BucketChart({ data, measure, onChangeMeasure }: Props): ReactEle
   const { t } = useTranslation();
   const format = useFormat();
   const labels = labelBuckets(data.buckets, data.granularity, format);
-  const cells = data.buckets.map((bucket) => getComparisonCell(bucket, measure));
+  const cells = data.buckets.map((bucket) => getBucketCell(data, bucket, measure));
   const totals = getComparisonCell(data.totals, measure);
 
   const current: ChartSeries = {

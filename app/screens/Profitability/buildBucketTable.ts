@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
-import { buildComparisonCells, buildComparisonColumns } from '@/components/table/comparison';
+import { buildComparisonColumns } from '@/components/table/comparison';
 import { LABEL_COLUMN_ID, type TableColumn, type TableModel } from '@/components/table/model';
 import { labelBuckets } from '@/format/buckets';
 import type { DateFormat } from '@/format/dates';
-import { getComparisonCell, MEASURES, type Measure } from '@/format/measures';
+import { MEASURE_NAMES, MEASURES, type Measure } from '@/format/measures';
+import { getBucketCell } from './getBucketCell';
 
 /** Displays the chart's measure, one line for each bar. The file holds all four measures. */
 export function buildBucketTable(
@@ -32,14 +33,14 @@ export function buildBucketTable(
       ...buildComparisonColumns(t).map((column): TableColumn => ({ ...column, usage: 'export' })),
     ],
     rows: labels.map(({ bucket, long, iso }) => {
-      const { value, previous, delta } = getComparisonCell(bucket, measure);
+      const { value, previous, delta } = getBucketCell(data, bucket, measure);
       return {
         key: iso,
         label: long,
         sortKey: iso,
         exportTexts: [iso, bucket.previous_date ?? ''],
         cells: {
-          ...buildComparisonCells(bucket),
+          ...Object.fromEntries(MEASURE_NAMES.map((name) => [name, getBucketCell(data, bucket, name)])),
           previous: { value: previous },
           current: { value },
           delta: { value: delta },
