@@ -12,7 +12,6 @@ export const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel err
 
 const STARTUP_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 200;
-const KILL_TIMEOUT_MS = 5_000;
 
 export interface Service {
   name: string;
@@ -27,6 +26,7 @@ export interface RunningServices {
   waitUntilReady(): Promise<void>;
   /** Resolves after Ctrl-C; rejects if a service exited by itself, which stops the others. */
   waitUntilStopped(): Promise<void>;
+  /** Kills the services and their child processes. */
   stop(): Promise<void>;
 }
 
@@ -82,7 +82,6 @@ export function startServices(services: Service[], outputStream: Writable = proc
       prefixColors: ['auto'],
       padPrefix: true,
       killOthersOn: ['success', 'failure'],
-      killTimeout: KILL_TIMEOUT_MS,
     }
   );
   const hasSucceeded = result.then(
@@ -111,7 +110,7 @@ export function startServices(services: Service[], outputStream: Writable = proc
       }
     },
     async stop() {
-      commands.forEach((command) => command.kill('SIGTERM'));
+      commands.forEach((command) => command.kill('SIGKILL'));
       await hasSucceeded;
     },
   };
