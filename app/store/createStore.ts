@@ -11,7 +11,7 @@ import { signOut } from './sessionActions';
 import { settingsSlice } from './settings';
 import type { Services } from './types';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 export function createStore(device: DeviceServices): { store: Store; persistor: Persistor } {
   // With redux-persist's default timeout, a slow read would be replaced by the initial state and then overwritten.
@@ -23,12 +23,28 @@ export function createStore(device: DeviceServices): { store: Store; persistor: 
     serialize: false,
     deserialize: false,
   };
+  const reducer = combineReducers({
+    [api.reducerPath]: api.reducer,
+    exports: persistReducer({ ...persistConfig, key: 'exports' }, exportsSlice.reducer),
+    results: persistReducer(resultsConfig, resultsSlice.reducer),
+    session: persistReducer({ ...persistConfig, key: 'session', blacklist: ['signOutReason'] }, sessionSlice.reducer),
+    settings: persistReducer({ ...persistConfig, key: 'settings' }, settingsSlice.reducer),
+  });
 
-  const client = new ApiClient(device.apiUrl, device.tokenStorage, (error) => endSession(error.code));
+  const client = new ApiClient(device.apiUrl, device.tokenStorage, (error) => {
+    store.dispatch(signOut(error.code));
+  });
+  const services: Services = { device, client };
 
-  function endSession(reason: string): void {
-    store.dispatch(signOut(reason));
-  }
-
+  const store = configureStore({
+    reducer,
+    // redux-persist's actions carry functions, and Immer already freezes the state.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(api.middleware),
+  });
   return { store, persistor: persistStore(store) };
 }
