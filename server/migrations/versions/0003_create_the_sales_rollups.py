@@ -33,7 +33,6 @@ SALE_MEASURES = {
 HOUR_KEYS = {"weekday": "date_part('isodow', date)", "hour": "hour"}
 DESK_KEYS = {"desk_code": "desk_code", "operator_code": "operator_code"}
 LEVEL_KEYS = {"level1_code": "level1_code", "level2_code": "level2_code"}
-LEVEL_NAMES = {"level1_name": "max(nullif(level1_name, ''))", "level2_name": "max(nullif(level2_name, ''))"}
 
 
 def upgrade() -> None:
@@ -42,25 +41,12 @@ def upgrade() -> None:
     create_table("hour_rollups", [sa.Column(key, sa.SmallInteger) for key in HOUR_KEYS], SALE_MEASURES)
     create_table("desk_rollups", [sa.Column(key, sa.Text) for key in DESK_KEYS], DESK_MEASURES)
     create_table("level_rollups", [sa.Column(key, sa.Text) for key in LEVEL_KEYS], AMOUNTS)
-    for name in LEVEL_NAMES:
-        op.add_column("level_rollups", sa.Column(name, sa.Text))
-    op.create_index(
-        "ix_level_rollups_department_name",
-        "level_rollups",
-        ["company_id", "level1_code", "date", "level2_code"],
-        postgresql_where=sa.text("level1_name IS NOT NULL"),
-    )
-    op.create_index(
-        "ix_level_rollups_group_name",
-        "level_rollups",
-        ["company_id", "level1_code", "level2_code", "date"],
-        postgresql_where=sa.text("level2_name IS NOT NULL"),
-    )
     fill_tables()
+    create_level_names()
 
 
 def downgrade() -> None:
-    for table in ("level_rollups", "desk_rollups", "hour_rollups", "sale_rollups"):
+    for table in ("level_names", "level_rollups", "desk_rollups", "hour_rollups", "sale_rollups"):
         op.drop_table(table)
     SPAN_TYPE.drop(op.get_bind())
 
@@ -89,25 +75,43 @@ def fill_tables() -> None:
             insert_sums("hour_rollups", "sale_docs", pos_id, span, HOUR_KEYS, SALE_MEASURES)
         for span in ("week", "month"):
             insert_sums("level_rollups", "level_sales", pos_id, span, LEVEL_KEYS, AMOUNTS)
-    insert_sums("level_rollups", "level_sales", WHOLE_COMPANY_ID, "day", LEVEL_KEYS, AMOUNTS, LEVEL_NAMES)
+    insert_sums("level_rollups", "level_sales", WHOLE_COMPANY_ID, "day", LEVEL_KEYS, AMOUNTS)
     desk_docs = "sale_docs WHERE doc_type <> 'delivery_note'"
     for span in ("day", "week", "month"):
         insert_sums("desk_rollups", desk_docs, "pos_id", span, DESK_KEYS, DESK_MEASURES)
 
 
 def insert_sums(
-    table: str,
-    source: str,
-    pos_id: str,
-    span: str,
-    keys: dict[str, str],
-    measures: dict[str, str],
-    names: dict[str, str] | None = None,
+    table: str, source: str, pos_id: str, span: str, keys: dict[str, str], measures: dict[str, str]
 ) -> None:
-    """`keys`, `measures` and `names` map the columns of `table` to expressions over `source`."""
+    """`keys` and `measures` map the columns of `table` to expressions over `source`."""
     grouping = {"company_id": "company_id", "pos_id": pos_id, "date": SPAN_STARTS[span], **keys}
-    columns = grouping | {name: f"coalesce({total}, 0)" for name, total in measures.items()} | (names or {})
+    columns = grouping | {name: f"coalesce({total}, 0)" for name, total in measures.items()}
     op.execute(
         f"INSERT INTO {table} (span, {', '.join(columns)}) "
         f"SELECT '{span}', {', '.join(columns.values())} FROM {source} GROUP BY {', '.join(grouping.values())}"
     )
+
+
+def create_level_names() -> None:
+    op.create_table(
+        "level_names",
+        sa.Column("company_id", sa.Uuid),
+        sa.Column("pos_id", sa.Uuid),
+        sa.Column("level1_code", sa.Text),
+        sa.Column("level2_code", sa.Text),
+        sa.Column("has_group_name", sa.Boolean),
+        sa.Column("date", sa.Date, nullable=False),
+        sa.Column("level1_name", sa.Text),
+        sa.Column("level2_name", sa.Text),
+        sa.PrimaryKeyConstraint("company_id", "pos_id", *LEVEL_KEYS, "has_group_name", name="pk_level_names"),
+    )
+    for pos_id, source in (("pos_id", "level_sales"), (WHOLE_COMPANY_ID, "level_names")):
+        op.execute(f"""
+            INSERT INTO level_names
+            SELECT DISTINCT ON (1, 2, 3, 4, 5) company_id, {pos_id}, level1_code, level2_code,
+                coalesce(level2_name, '') <> '', max(date), level1_name, level2_name
+            FROM {source}
+            GROUP BY 1, 2, 3, 4, 7, 8
+            ORDER BY 1, 2, 3, 4, 5, 6 DESC, 7, 8
+        """)

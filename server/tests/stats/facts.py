@@ -51,8 +51,11 @@ def store_rows(model, shop, rows, extracted_at=NOW, cleared_dates=()):
     db.session.execute(delete(model).filter_by(**owner).where(model.date.in_(dates)))
     if rows:
         db.session.execute(insert(model), [owner | row for row in rows])
-    for day in dates:
-        db.session.merge(FeedPartition(**owner, dataset=dataset, date=day, group_code="", extracted_at=extracted_at))
+    partition = owner | {"dataset": dataset}
+    db.session.execute(delete(FeedPartition).filter_by(**partition).where(FeedPartition.date.in_(dates)))
+    db.session.execute(
+        insert(FeedPartition), [partition | {"date": day, "extracted_at": extracted_at} for day in dates]
+    )
     shop.last_sync = extracted_at
     db.session.flush()
     rebuild_rollups(shop.company_id, dataset, [(shop.id, day) for day in dates])

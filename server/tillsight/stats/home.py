@@ -14,7 +14,7 @@ from tillsight.stats.merchandise.attention import AttentionItem, list_attention_
 from tillsight.stats.periods import ONE_DAY, ComparedPeriods, Period, add_comparison, get_whole_month
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
 from tillsight.stats.rollups.sources import SALES
-from tillsight.stats.rollups.sums import Amounts, Key, add_sums
+from tillsight.stats.rollups.sums import Amounts, Key, add_period_sums
 from tillsight.stats.schemas import Comparison, Coverage, IntradayComparison, StatsResponse, get_response_fields
 from tillsight.stats.scope import StatsScope, is_archived
 from tillsight.stats.shop_status import ShopStatus, build_coverage, load_statuses
@@ -71,7 +71,7 @@ def build_home(scope: StatsScope) -> HomeResponse:
     intraday_comparison = None
     if cutoff := find_cutoff(today, statuses):
         intraday_amounts = read_intraday_shop_amounts(scope, cutoff, today_amounts)
-        intraday_comparison = build_intraday_comparison(cutoff, *add_shops(intraday_amounts))
+        intraday_comparison = build_intraday_comparison(cutoff, *add_period_sums(Amounts, intraday_amounts))
 
     return HomeResponse(
         **get_response_fields(scope),
@@ -87,12 +87,8 @@ def build_home(scope: StatsScope) -> HomeResponse:
     )
 
 
-def add_shops(shop_amounts: list[dict[Key, Amounts]]) -> list[Amounts]:
-    return [add_sums(Amounts, amounts.values()) for amounts in shop_amounts]
-
-
 def build_day(periods: ComparedPeriods, shop_amounts: list[dict[Key, Amounts]]) -> DayComparison:
-    current, previous = add_shops(shop_amounts)
+    current, previous = add_period_sums(Amounts, shop_amounts)
     return DayComparison(
         **calculate_comparison_fields(*current, *previous),
         date=periods.current.start,

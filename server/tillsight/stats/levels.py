@@ -1,17 +1,14 @@
 """Profitability by one or two levels."""
 
 from collections import defaultdict
-from collections.abc import Collection
 from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import text
-
-from tillsight.database import db
 from tillsight.errors import ApiError
 from tillsight.stats.comparison import build_comparison, calculate_comparison_fields
+from tillsight.stats.rollups.level_names import load_level_names
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
 from tillsight.stats.rollups.sources import SALES_BY_LEVEL
 from tillsight.stats.rollups.sums import Amounts, Key, add_sums
@@ -32,24 +29,6 @@ LEVEL_COLUMNS = {
     Level.pos: (SHOP_INDEX,),
 }
 NO_AMOUNTS = Amounts()
-
-SELECT_NAMES = text("""
-    SELECT department_code, NULL, (
-        SELECT level1_name FROM level_rollups
-        WHERE company_id = :company_id AND level1_code = department_code AND level1_name IS NOT NULL
-        ORDER BY date DESC, level2_code DESC LIMIT 1
-    )
-    FROM unnest(CAST(:department_codes AS text[])) AS department_code
-    UNION ALL
-    SELECT department_code, group_code, (
-        SELECT level2_name FROM level_rollups
-        WHERE company_id = :company_id AND level1_code = department_code AND level2_code = group_code
-            AND level2_name IS NOT NULL
-        ORDER BY date DESC LIMIT 1
-    )
-    FROM unnest(CAST(:group_department_codes AS text[]), CAST(:group_codes AS text[]))
-        AS groups (department_code, group_code)
-""")
 
 
 class LevelsQuery(PeriodQuery):
@@ -148,30 +127,17 @@ def load_labels(scope: StatsScope, keys_by_level: dict[Level, set[Key]]) -> dict
         shop = scope.shops[key[0]]
         labels[key] = {"code": shop.code, "name": shop.name, "pos_id": shop.id}
 
+    department_keys = keys_by_level.get(Level.department, set())
     group_keys = keys_by_level.get(Level.group, set())
-    department_codes = {key[0] for key in group_keys | keys_by_level.get(Level.department, set())}
-    names = load_names(scope, department_codes, group_keys) if department_codes else {}
-    for code in department_codes:
-        labels[code,] = {"code": code, "name": names[code, None]}
-    for department_code, code in group_keys:
-        labels[department_code, code] = {
+    names = load_level_names(scope) if department_keys or group_keys else {}
+    for key in department_keys:
+        labels[key] = {"code": key[0], "name": names.get(key, key[0])}
+    for key in group_keys:
+        department_code, code = key
+        labels[key] = {
             "code": code,
-            "name": names[department_code, code] if code else None,
+            "name": names.get(key, code) if code else None,
             "department_code": department_code,
-            "department_name": names[department_code, None],
+            "department_name": names.get((department_code,), department_code),
         }
     return labels
-
-
-def load_names(scope: StatsScope, department_codes: set[str], group_keys: Collection[Key]) -> dict[Key, str]:
-    """Return the most recent name, or else the code, by department code and group code (None for a department)."""
-    rows = db.session.execute(
-        SELECT_NAMES,
-        {
-            "company_id": scope.company.id,
-            "department_codes": list(department_codes),
-            "group_department_codes": [department_code for department_code, _ in group_keys],
-            "group_codes": [group_code for _, group_code in group_keys],
-        },
-    )
-    return {(department, group): name or group or department for department, group, name in rows.all()}

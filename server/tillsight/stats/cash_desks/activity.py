@@ -20,7 +20,7 @@ from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_pe
 from tillsight.stats.intraday import find_cutoff, read_intraday_totals
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
 from tillsight.stats.rollups.sources import DESK_DOCS, SALES, SALES_BY_DESK, SALES_BY_HOUR, Source
-from tillsight.stats.rollups.sums import DeskSums, Key, add_sums, regroup_sums
+from tillsight.stats.rollups.sums import DeskSums, Key, add_period_sums, regroup_sums
 from tillsight.stats.schemas import get_period_response_fields
 from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import build_coverage, load_statuses_if_running
@@ -36,7 +36,7 @@ def build_cash_desks(scope: StatsScope, query: CashDesksQuery) -> CashDesksRespo
     desk_sums = [regroup_sums(DeskSums, side, [0, 1]) for side in sums]
     operator_sums = [regroup_sums(DeskSums, side, [0, 2]) for side in sums]
     shop_sums = [regroup_sums(DeskSums, side, [0]) for side in desk_sums]
-    total_sums = [add_sums(DeskSums, side.values()) for side in shop_sums]
+    total_sums = add_period_sums(DeskSums, shop_sums)
     totals = DeskComparison(**calculate_desk_comparison_fields(*total_sums))
 
     hour_sums = read_sums(hour_source, DeskSums, scope, periods, ("hour", "weekday"))
@@ -128,8 +128,7 @@ def calculate_average_delta_percent(current: DeskSums, previous: DeskSums) -> De
     if not previous.receipt_count:
         return None
     if not current.receipt_count:
-        return calculate_delta_percent(0, previous.receipt_revenue * previous.receipt_count)
-    sign = 1 if current.receipt_count * previous.receipt_count > 0 else -1
+        return calculate_delta_percent(0, previous.receipt_revenue)
     return calculate_delta_percent(
-        sign * current.receipt_revenue * previous.receipt_count, sign * previous.receipt_revenue * current.receipt_count
+        current.receipt_revenue * previous.receipt_count, previous.receipt_revenue * current.receipt_count
     )

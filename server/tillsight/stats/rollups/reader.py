@@ -7,6 +7,7 @@ from sqlalchemy import TextClause, text
 
 from tillsight.database import db
 from tillsight.stats.periods import Period
+from tillsight.stats.rollups.planner import DISABLE_SORT
 from tillsight.stats.rollups.sources import Source
 from tillsight.stats.rollups.spans import split_period
 from tillsight.stats.rollups.sums import Key, Sums
@@ -54,7 +55,7 @@ def read_sums(
     reads_company_rows = scope.is_whole_company and source.has_company_rows and SHOP_INDEX not in keys
     pos_ids = [WHOLE_COMPANY_ID] if reads_company_rows else scope.pos_ids
     rows = db.session.execute(
-        build_statement(source.relation, source.condition, keys, sums_type._fields),
+        build_statement(source.relation, source.condition, keys, tuple(sums_type()._asdict())),
         {
             "company_id": scope.company.id,
             "pos_ids": pos_ids,
@@ -70,14 +71,15 @@ def read_sums(
     sums_by_period: list[dict[Key, Sums]] = [{} for _ in periods]
     sums_offset = 1 + len(keys)
     for row in rows.all():
-        sums_by_period[row[0]][row[1:sums_offset]] = sums_type._make(row[sums_offset:])
+        sums_by_period[row[0]][row[1:sums_offset]] = sums_type(*row[sums_offset:])
     return sums_by_period
 
 
 @cache
 def build_statement(relation: str, condition: str, keys: tuple[str, ...], measures: tuple[str, ...]) -> TextClause:
     return text(
-        SELECT_SUMS.format(
+        DISABLE_SORT
+        + SELECT_SUMS.format(
             relation=relation,
             condition=condition,
             columns=", ".join(column for column in (*keys, *measures) if column != SHOP_INDEX),

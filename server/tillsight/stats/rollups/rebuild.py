@@ -82,8 +82,6 @@ def replace_rows(
     )
 
     expressions = {key: key for key in rollup.keys} | {measure: f"sum({measure})" for measure in rollup.measures}
-    if across_shops:
-        expressions |= {column: f"max(nullif({column}, ''))" for column in rollup.name_columns}
     statement = INSERT_ROWS.format(
         table=table.name,
         columns=", ".join(expressions),

@@ -41,8 +41,6 @@ class Rollup(Source):
     measures: tuple[str, ...]
     # The origin of the shops' day rows; None when `relation` reads them from the fact table.
     day_source: Source | None
-    # Text columns that are copied to the company's day rows.
-    name_columns: tuple[str, ...] = ()
 
 
 # The only definition of which measure each document type counts in: an invoice with a receipt is a receipt.
@@ -88,17 +86,15 @@ SALES_BY_DESK = Rollup(
 SALES_BY_LEVEL = Rollup(
     table=tables.level_rollups,
     relation="""(
-        SELECT company_id, span, pos_id, date, level1_code, level2_code, level1_name, level2_name, revenue, cost
+        SELECT company_id, span, pos_id, date, level1_code, level2_code, revenue, cost
         FROM level_rollups
         UNION ALL
-        SELECT company_id, 'day'::rollup_span, pos_id, date, level1_code, level2_code, level1_name, level2_name,
-            revenue::numeric, cost::numeric
+        SELECT company_id, 'day'::rollup_span, pos_id, date, level1_code, level2_code, revenue::numeric, cost::numeric
         FROM level_sales
     )""",
     keys=("level1_code", "level2_code"),
     measures=Amounts._fields,
     day_source=None,
-    name_columns=("level1_name", "level2_name"),
 )
 
 # In rebuild order: a rollup follows its `day_source`.

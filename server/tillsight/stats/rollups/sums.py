@@ -1,10 +1,10 @@
 """The sums that a statistic reads. Each field is named after a rollup column."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from decimal import Decimal
 from operator import sub
-from typing import Any, NamedTuple, TypeVar
+from typing import Any, NamedTuple, Protocol, TypeVar
 
 from tillsight.stats.formulas import ZERO
 
@@ -36,11 +36,27 @@ class DocumentSums(NamedTuple):
 # The values of the grouping columns.
 Key = tuple[Any, ...]
 
-Sums = TypeVar("Sums", Amounts, DeskSums, DocumentSums)
+
+class NamedSums(Protocol):
+    """A `NamedTuple` of numbers that default to zero."""
+
+    def __init__(self, *values: Any) -> None: ...
+
+    def __iter__(self) -> Iterator[Any]: ...
+
+    def _asdict(self) -> dict[str, Any]: ...
+
+
+Sums = TypeVar("Sums", bound=NamedSums)
 
 
 def add_sums(sums_type: type[Sums], items: Iterable[Sums]) -> Sums:
-    return sums_type._make(map(sum, zip(sums_type(), *items, strict=True)))
+    return sums_type(*map(sum, zip(sums_type(), *items, strict=True)))
+
+
+def add_period_sums(sums_type: type[Sums], sums_by_period: list[dict[Key, Sums]]) -> list[Sums]:
+    """Return the total of each period."""
+    return [add_sums(sums_type, sums.values()) for sums in sums_by_period]
 
 
 def subtract_sums(minuend: Sums, subtrahend: Sums) -> Sums:

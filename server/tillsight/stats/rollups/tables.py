@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, Date, Enum, Index, Numeric, SmallInteger, Table, Text, Uuid, text
+from sqlalchemy import BigInteger, Boolean, Column, Date, Enum, Numeric, SmallInteger, Table, Text, Uuid
 from sqlalchemy.types import TypeEngine
 
 from tillsight.database import Base
@@ -20,7 +20,7 @@ def is_count(measure: str) -> bool:
     return measure.endswith("_count")
 
 
-def define_table(name: str, keys: dict[str, TypeEngine[Any]], measures: tuple[str, ...], *items: Any) -> Table:
+def define_table(name: str, keys: dict[str, TypeEngine[Any]], measures: tuple[str, ...]) -> Table:
     """Amounts have no precision limit, because a sum can exceed the limit of the fact columns."""
     return Table(
         name,
@@ -31,28 +31,24 @@ def define_table(name: str, keys: dict[str, TypeEngine[Any]], measures: tuple[st
         Column("date", Date, primary_key=True),
         *(Column(key, key_type, primary_key=True) for key, key_type in keys.items()),
         *(Column(measure, BigInteger() if is_count(measure) else Numeric(), nullable=False) for measure in measures),
-        *items,
     )
 
 
 sale_rollups = define_table("sale_rollups", {}, SALE_MEASURES)
 hour_rollups = define_table("hour_rollups", {"weekday": SmallInteger(), "hour": SmallInteger()}, SALE_MEASURES)
 desk_rollups = define_table("desk_rollups", {"desk_code": Text(), "operator_code": Text()}, DeskSums._fields)
-level_rollups = define_table(
-    "level_rollups",
-    {"level1_code": Text(), "level2_code": Text()},
-    Amounts._fields,
-    # Only the company's day rows hold names. The two indexes find the most recent name of a code.
+level_rollups = define_table("level_rollups", {"level1_code": Text(), "level2_code": Text()}, Amounts._fields)
+
+# The names on a group's latest row. A row without a group name is kept apart, so that it hides no earlier name.
+level_names = Table(
+    "level_names",
+    Base.metadata,
+    Column("company_id", Uuid, primary_key=True),
+    Column("pos_id", Uuid, primary_key=True),
+    Column("level1_code", Text, primary_key=True),
+    Column("level2_code", Text, primary_key=True),
+    Column("has_group_name", Boolean, primary_key=True),
+    Column("date", Date, nullable=False),
     Column("level1_name", Text),
     Column("level2_name", Text),
-    Index(
-        "ix_level_rollups_department_name",
-        *("company_id", "level1_code", "date", "level2_code"),
-        postgresql_where=text("level1_name IS NOT NULL"),
-    ),
-    Index(
-        "ix_level_rollups_group_name",
-        *("company_id", "level1_code", "level2_code", "date"),
-        postgresql_where=text("level2_name IS NOT NULL"),
-    ),
 )
