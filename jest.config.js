@@ -18,6 +18,7 @@ function createProject(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     roots: ['<rootDir>/app'],
+    moduleNameMapper: { '^@testing/(.*)': '<rootDir>/dev/testing/$1' },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
