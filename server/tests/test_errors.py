@@ -1,21 +1,17 @@
-import re
 from unittest.mock import Mock
-from uuid import uuid4
 
 import pytest
 
 from tests.accounts import get_error
+from tests.routes import OPERATIONS, fill_path
 from tillsight import database
 from tillsight.auth import profiles
 
-
-def list_json_routes(app):
-    return [
-        (method, re.sub(r"\{\w+\}", str(uuid4()), path))
-        for path, operations in app.spec["paths"].items()
-        for method, operation in operations.items()
-        if "application/json" in operation.get("requestBody", {}).get("content", {})
-    ]
+JSON_ROUTES = [
+    (method, fill_path(path))
+    for (method, path), operation in OPERATIONS.items()
+    if "application/json" in operation.get("requestBody", {}).get("content", {})
+]
 
 
 def test_unknown_route_returns_the_error_shape(client, headers):
@@ -40,15 +36,15 @@ def test_unknown_route_returns_the_error_shape(client, headers):
         pytest.param(b'{"email": "\\ud800", "password": "\\ud800", "name": "\\ud800"}', id="lone-surrogate"),
     ],
 )
-def test_bad_json_is_invalid_input_on_every_route(app, client, admin_headers, body):
-    for method, path in list_json_routes(app):
+def test_bad_json_is_invalid_input_on_every_route(client, admin_headers, body):
+    for method, path in JSON_ROUTES:
         response = client.open(path, method=method, data=body, content_type="application/json", headers=admin_headers)
 
         assert get_error(response) == (400, "INVALID_INPUT"), path
 
 
-def test_oversized_body_is_refused_on_every_route(app, client, admin_headers):
-    for method, path in list_json_routes(app):
+def test_oversized_body_is_refused_on_every_route(client, admin_headers):
+    for method, path in JSON_ROUTES:
         response = client.open(path, method=method, json={"name": "x" * 70_000}, headers=admin_headers)
 
         assert get_error(response) == (413, "PAYLOAD_TOO_LARGE"), path

@@ -5,7 +5,8 @@ import logging
 import pytest
 
 from tests.accounts import sign_in
-from tests.factories import PASSWORD, create_shop, get_bearer_headers
+from tests.factories import PASSWORD, create_shop, generate_email, get_bearer_headers
+from tests.servers import run_api
 
 
 def test_health_check_needs_no_token(client):
@@ -50,3 +51,20 @@ def test_path_cannot_forge_a_log_line(client, caplog):
 
 def test_other_origins_are_not_allowed_by_default(client):
     assert "Access-Control-Allow-Origin" not in client.get("/health", headers={"Origin": "https://example.com"}).headers
+
+
+def test_gunicorn_logs_the_request_id(app, environment, capfd):
+    with run_api(environment) as api:
+        request_id = api.get("/health").headers["X-Request-Id"]
+
+    assert f"[{request_id}] tillsight.requests: GET /health 200" in capfd.readouterr().err
+
+
+def test_trusted_proxy_supplies_the_client_address(app, environment):
+    def request_reset(api, address):
+        headers = {"X-Forwarded-For": f"192.0.2.99, {address}"}
+        return api.post("/auth/password-resets", json={"email": generate_email()}, headers=headers).status_code
+
+    with run_api(environment | {"TRUSTED_PROXY_COUNT": "1"}) as api:
+        assert [request_reset(api, "192.0.2.10") for _ in range(21)] == [204] * 20 + [429]
+        assert request_reset(api, "192.0.2.11") == 204

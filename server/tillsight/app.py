@@ -23,7 +23,8 @@ from tillsight.mail import outbox
 from tillsight.stats import views as stats_views
 from tillsight.stats.merchandise import views as merchandise_views
 
-MIGRATIONS_DIRECTORY = Path(__file__).resolve().parent.parent / "migrations"
+# In the source tree this is a symbolic link to ../migrations; a built package holds a copy.
+MIGRATIONS_DIRECTORY = Path(__file__).resolve().parent / "migrations"
 
 
 def create_app(environment: Mapping[str, str] = os.environ, get_time: clock.Clock = clock.get_system_time) -> APIFlask:

@@ -84,6 +84,9 @@ def load_auth_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "JWT_SECRET_KEY": Key.from_secret(secret_key, "HS256"),
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
         "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),
+        # Tokens travel in a header and are valid at once, so they need neither a CSRF value nor a start time.
+        "JWT_COOKIE_CSRF_PROTECT": False,
+        "JWT_ENCODE_NBF": False,
         "BCRYPT_ROUNDS": 12,
     }
 

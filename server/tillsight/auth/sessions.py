@@ -3,10 +3,9 @@
 from typing import Literal
 from uuid import UUID
 
+import jwt
 from flask import current_app
-from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+from flask_jwt_extended import create_access_token, create_refresh_token
 from sqlalchemy import bindparam, delete, select
 
 from tillsight.auth.models import UserProfile, UserSession
@@ -49,8 +48,10 @@ def start_session(user: UserProfile) -> Tokens:
 def find_session(token: str, token_type: Literal["access", "refresh"]) -> UserSession | None:
     """Return None when `token` is malformed, expired, revoked or not of `token_type`."""
     try:
-        claims = decode_token(token)
-    except (JWTExtendedException, PyJWTError):
+        # Flask-JWT-Extended's decode_token parses the token three times, which is slow for a step of every request.
+        # `iat` is not verified because the issuing host's clock may be ahead of this one.
+        claims = jwt.decode(token, current_app.config["JWT_SECRET_KEY"], options={"verify_iat": False})
+    except (jwt.PyJWTError, UnicodeError):
         return None
     if claims["type"] != token_type:
         return None

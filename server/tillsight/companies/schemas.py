@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import date
 from typing import Annotated
 from zoneinfo import available_timezones
@@ -13,9 +14,15 @@ def check_time_zone(time_zone: str) -> str:
     return time_zone
 
 
+def normalize_code(code: str) -> str:
+    """The feed compares codes in this form, so two shops must not differ only in how an accent is encoded."""
+    return unicodedata.normalize("NFC", code)
+
+
 ShopCode = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=50, pattern=NO_CONTROL_CHARACTERS),
+    AfterValidator(normalize_code),
     Field(description="The `pos_code` of the shop's rows in the feed."),
 ]
 
