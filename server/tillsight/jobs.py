@@ -11,6 +11,8 @@ from flask import Flask, current_app
 from flask.cli import ScriptInfo, pass_script_info
 from kombu.exceptions import OperationalError
 
+from tillsight.logs import configure_logging
+
 logger = logging.getLogger(__name__)
 
 SWEEP_INTERVAL_SECONDS = 30
@@ -28,6 +30,7 @@ def init_app(app: Flask) -> None:
         broker_transport_options={
             "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
             "socket_connect_timeout": 1,
+            "socket_timeout": 2,
             "max_retries": 0,
         },
         task_ignore_result=True,
@@ -74,6 +77,7 @@ def enqueue_sweeps_forever(app: Flask, interval_seconds: float) -> None:
 @pass_script_info
 def run_worker(script_info: ScriptInfo, /, concurrency: int, sweep_interval: float) -> None:
     """Run the background jobs."""
+    configure_logging()
     app = script_info.load_app()
     Thread(target=enqueue_sweeps_forever, args=(app, sweep_interval), daemon=True).start()
     # The jobs mostly wait for PostgreSQL or SMTP, and threads share one copy of the application's memory.

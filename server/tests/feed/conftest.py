@@ -2,8 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import create_company, create_shop
-from tests.feed.samples import SAMPLE_SHOP_CODES, FeedClient
+from tests.feed.samples import FeedClient, create_sample_company
 from tillsight.secret_codes import hash_secret
 
 
@@ -13,9 +12,7 @@ def create_feed(client):
 
     def create(**company_fields):
         feed_key = uuid4().hex
-        company = create_company(feed_key_hash=hash_secret(feed_key), **company_fields)
-        for code in SAMPLE_SHOP_CODES:
-            create_shop(company, code)
+        company = create_sample_company(feed_key_hash=hash_secret(feed_key), **company_fields)
         return FeedClient(client, company, feed_key)
 
     return create

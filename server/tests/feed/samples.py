@@ -5,6 +5,7 @@ import io
 
 from sqlalchemy import select
 
+from tests.factories import create_company, create_shop
 from tillsight.companies.models import PointOfSale
 from tillsight.database import db
 from tillsight.feed.datasets import DATASETS
@@ -46,6 +47,13 @@ SAMPLE_FILES = {
     + "0002,007,2026-11-18,7,=1+1,12.5\n",
     "working_days": build_calendar(),
 }
+
+
+def create_sample_company(**fields):
+    company = create_company(**fields)
+    for code in SAMPLE_SHOP_CODES:
+        create_shop(company, code)
+    return company
 
 
 def build_sale(revenue, date="2026-11-19", pos_code="A", hour=10):

@@ -138,11 +138,17 @@ def stage_files(
         staged_files.append(staged)
         errors += staged.error_log.get_sorted_errors()
         if dataset is FLYERS:
-            new_flyer_ids = execute_sql(f"SELECT flyer_id FROM {staged.row_table}").scalars()
-            context = replace(context, flyer_ids={*context.flyer_ids, *new_flyer_ids})
+            context = add_staged_flyers(context, staged)
     if errors:
         raise RejectedImportError(errors)
     return staged_files
+
+
+def add_staged_flyers(context: CompanyContext, staged: StagedFile) -> CompanyContext:
+    if staged.error_log.errors:
+        return replace(context, flyer_ids=None)
+    staged_ids = execute_sql(f"SELECT flyer_id FROM {staged.row_table}").scalars()
+    return replace(context, flyer_ids=set(staged_ids).union(context.flyer_ids or ()))
 
 
 def load_company_context(feed_import: FeedImport) -> CompanyContext:

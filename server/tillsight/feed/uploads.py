@@ -22,7 +22,9 @@ from tillsight.jobs import enqueue_job
 PROCESS_TASK = "feed.process_uploads"
 SWEEP_TASK = "feed.sweep_uploads"
 CHUNK_SIZE = 1024 * 1024
-MAX_ATTEMPT_COUNT = 5
+# The earliest start of each attempt, counted from the receipt, so that a brief outage cannot use up all of them.
+ATTEMPT_DELAYS = [timedelta(minutes=minutes) for minutes in (0, 0, 2, 10, 30)]
+MAX_ATTEMPT_COUNT = len(ATTEMPT_DELAYS)
 UPLOAD_RETENTION = timedelta(hours=24)
 
 
@@ -66,7 +68,7 @@ def restore_files(feed_import: FeedImport, directory: Path) -> dict[str, Path]:
 @shared_task(name=PROCESS_TASK)  # type: ignore[untyped-decorator]
 def process_uploads(company_id: str) -> None:
     """Import the company's pending uploads in the order of receipt. After an exception the sweep retries."""
-    while feed_import := claim_next_upload(UUID(company_id)):
+    while (feed_import := claim_next_upload(UUID(company_id))) and not is_retry_delayed(feed_import):
         process_upload(feed_import)
     db.session.rollback()
 
@@ -77,6 +79,12 @@ def claim_next_upload(company_id: UUID) -> FeedImport | None:
         return None
     pending_imports = select(FeedImport).filter_by(company_id=company_id, status=ImportStatus.pending)
     return db.session.scalar(pending_imports.order_by(FeedImport.sequence_number).limit(1))
+
+
+def is_retry_delayed(feed_import: FeedImport) -> bool:
+    if feed_import.attempt_count not in range(1, MAX_ATTEMPT_COUNT):
+        return False
+    return get_now() < feed_import.received_at + ATTEMPT_DELAYS[feed_import.attempt_count]
 
 
 def process_upload(feed_import: FeedImport) -> None:

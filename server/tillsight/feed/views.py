@@ -46,6 +46,8 @@ def raise_size_limit() -> None:
 
 def get_uploaded_streams() -> dict[str, IO[bytes]]:
     """Refuse the parts that the form's schema would drop without notice."""
+    if request.args:
+        raise ApiError(400, "INVALID_INPUT", "Send options as form fields, not in the query string.")
     part_names = [name for parts in (request.form, request.files) for name, _ in parts.items(multi=True)]
     for name, part_count in Counter(part_names).items():
         if part_count > 1:

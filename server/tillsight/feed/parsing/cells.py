@@ -28,7 +28,7 @@ BOOLEANS = {
     **dict.fromkeys(["false", "f", "0", "no", "n", "falso"], "false"),
 }
 HOUR = re.compile(r"([01]?[0-9]|2[0-3])(?:[:.,]00?){0,2}")
-SCIENTIFIC_NOTATION = re.compile(r"[0-9](?:[.,][0-9]+)?E\+[0-9]{2}")
+ROUNDED_CODE = re.compile(r"[0-9](?:[.,][0-9]+)?E\+[0-9]{2}")
 
 
 @dataclass(frozen=True)
@@ -36,7 +36,8 @@ class CompanyContext:
     """What the values of a company's files are checked against."""
 
     shop_ids: Mapping[str, UUID]
-    flyer_ids: Collection[str]
+    # None when the upload's flyers file is invalid, so that its errors are not repeated for every sale.
+    flyer_ids: Collection[str] | None
     currency: str
     received_at: datetime
     today: date
@@ -79,7 +80,7 @@ class CellParser:
         return self.context.shop_ids[text]
 
     def parse_flyer(self, text: str) -> str:
-        if text not in self.context.flyer_ids:
+        if self.context.flyer_ids is not None and text not in self.context.flyer_ids:
             raise ValueError(f"Unknown flyer {quote_value(text)}. Send it in flyers, in this upload or an earlier one.")
         return text
 
@@ -130,7 +131,7 @@ def check_date_range(value: date) -> date:
 
 def parse_code(text: str) -> str:
     check_text(text, MAX_CODE_LENGTH)
-    if SCIENTIFIC_NOTATION.fullmatch(text):
+    if ROUNDED_CODE.fullmatch(text):
         raise ValueError(f"{quote_value(text)} is a code that a spreadsheet has rounded. Format the column as text.")
     return text
 

@@ -3,8 +3,9 @@
 import csv
 import re
 from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
+from itertools import islice
 from pathlib import Path
 from typing import TextIO
 
@@ -22,20 +23,58 @@ ENCODING_ADVICE = "Set the encoding field, for example to windows-1252 or utf-16
 @dataclass(frozen=True)
 class Header:
     line: int
+    last_line: int
     delimiter: str
     cells: list[str]
 
 
 @dataclass
 class RowBatch:
-    """Consecutive rows, each with the line on which it starts."""
+    """Consecutive rows. Their cells are in one flat list, as a list per row keeps the garbage collector busy."""
 
+    column_count: int
+    # The line on which each row starts.
     lines: list[int] = field(default_factory=list)
-    rows: list[list[str]] = field(default_factory=list)
+    cells: list[str] = field(default_factory=list)
+    # The line and the cell count of each row that was left out because it does not have `column_count` cells.
+    misaligned_rows: list[tuple[int, int]] = field(default_factory=list)
+
+    def get_column(self, index: int) -> list[str]:
+        return self.cells[index :: self.column_count]
 
 
 def normalize_name(name: str) -> str:
     return NAME_SEPARATORS.sub("", name).lower()
+
+
+def iterate_header_candidates(lines: list[str]) -> Iterator[Header]:
+    for index in range(len(lines)):
+        for delimiter in DELIMITERS:
+            reader = csv.reader(lines[index:], delimiter=delimiter, skipinitialspace=True)
+            with suppress(csv.Error):
+                cells = next(reader)
+                yield Header(index + 1, index + reader.line_num, delimiter, cells)
+
+
+def find_header(lines: list[str], dataset: Dataset) -> Header:
+    """Return the first row that names every required column, skipping any title above it."""
+    required_names = [column.name for column in dataset.columns if not column.is_optional]
+    closest_line, fewest_missing = 1, required_names
+    for header in iterate_header_candidates(lines):
+        names = {normalize_name(cell) for cell in header.cells}
+        missing = [name for name in required_names if normalize_name(name) not in names]
+        if not missing:
+            return header
+        if len(missing) < len(fewest_missing):
+            closest_line, fewest_missing = header.line, missing
+
+    if not lines:
+        raise FileError(1, f"The file is empty. It needs a header with {', '.join(required_names)}.")
+    if "\0" in lines[0]:
+        raise FileError(1, f"The line contains a NUL byte. {ENCODING_ADVICE}")
+    if fewest_missing == required_names:
+        raise FileError(1, f"None of the first {MAX_HEADER_LINE} lines is a header with {', '.join(required_names)}.")
+    raise FileError(closest_line, f"The header lacks {', '.join(fewest_missing)}.", fewest_missing[0])
 
 
 class CsvFile:
@@ -45,8 +84,8 @@ class CsvFile:
         self.stream = stream
         self.line_count = 0
         self.row_length = 0
-        self.line_iterator = self.iterate_lines()
-        self.header = self.find_header(dataset)
+        self.header = find_header(self.read_leading_lines(MAX_HEADER_LINE), dataset)
+        self.read_leading_lines(self.header.last_line)
         self.column_indexes = self.find_columns([*dataset.columns, EXTRACTED_AT])
 
     @property
@@ -71,37 +110,18 @@ class CsvFile:
             line_number = self.line_count + read_ahead.count(b"\n") + 1
             raise FileError(line_number, f"The text is not valid {self.stream.encoding}. {ENCODING_ADVICE}") from error
 
-    def find_header(self, dataset: Dataset) -> Header:
-        """Return the first line that names every required column, skipping any title above it."""
-        required_names = [column.name for column in dataset.columns if not column.is_optional]
-        closest_line, fewest_missing = 1, required_names
-        for header in self.iterate_header_candidates():
-            names = {normalize_name(cell) for cell in header.cells}
-            missing = [name for name in required_names if normalize_name(name) not in names]
-            if not missing:
-                return header
-            if len(missing) < len(fewest_missing):
-                closest_line, fewest_missing = header.line, missing
-        if self.line_count == 0:
-            raise FileError(1, f"The file is empty. It needs a header with {', '.join(required_names)}.")
-        if fewest_missing == required_names:
-            message = f"None of the first {MAX_HEADER_LINE} lines is a header with {', '.join(required_names)}."
-            raise FileError(1, message)
-        raise FileError(closest_line, f"The header lacks {', '.join(fewest_missing)}.", fewest_missing[0])
-
-    def iterate_header_candidates(self) -> Iterator[Header]:
+    def read_leading_lines(self, line_count: int) -> list[str]:
+        """Read the first `line_count` lines, and leave the stream behind them."""
+        self.stream.seek(0)
+        self.line_count = 0
+        lines = []
         try:
-            for line in self.line_iterator:
+            for line in islice(self.iterate_lines(), line_count):
+                lines.append(line.lstrip("\ufeff"))
                 self.row_length = 0
-                if "\0" in line:
-                    raise FileError(self.line_count, f"The line contains a NUL byte. {ENCODING_ADVICE}")
-                for delimiter in DELIMITERS:
-                    cells = next(csv.reader([line.lstrip("\ufeff")], delimiter=delimiter, skipinitialspace=True))
-                    yield Header(self.line_count, delimiter, cells)
-                if self.line_count == MAX_HEADER_LINE:
-                    return
         except csv.Error as error:
             raise FileError(self.line_count, f"The line cannot be read: {error}.") from error
+        return lines
 
     def find_columns(self, columns: Sequence[Column]) -> dict[Column, int]:
         names = [normalize_name(cell) for cell in self.header.cells]
@@ -116,18 +136,23 @@ class CsvFile:
 
     def iterate_batches(self) -> Iterator[RowBatch]:
         """Yield the rows below the header, without empty rows and repetitions of the header."""
-        reader = csv.reader(self.line_iterator, delimiter=self.header.delimiter, skipinitialspace=True, strict=True)
-        batch, batch_length, line = RowBatch(), 0, self.line_count + 1
+        reader = csv.reader(self.iterate_lines(), delimiter=self.header.delimiter, skipinitialspace=True, strict=True)
+        header_cells = self.header.cells
+        column_count = len(header_cells)
+        batch, batch_length, line = RowBatch(column_count), 0, self.line_count + 1
         try:
             for row in reader:
-                if any(map(str.strip, row)) and row != self.header.cells:
-                    batch.lines.append(line)
-                    batch.rows.append(row)
+                if "".join(row).strip() and row != header_cells:
+                    if len(row) == column_count:
+                        batch.lines.append(line)
+                        batch.cells += row
+                    else:
+                        batch.misaligned_rows.append((line, len(row)))
                     batch_length += self.row_length
                 line, self.row_length = self.line_count + 1, 0
                 if batch_length >= BATCH_LENGTH:
                     yield batch
-                    batch, batch_length = RowBatch(), 0
+                    batch, batch_length = RowBatch(column_count), 0
         except csv.Error as error:
             yield batch
             raise FileError(line, f"The row cannot be read: {error}. Check its quotation marks.") from error

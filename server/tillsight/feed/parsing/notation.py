@@ -9,6 +9,7 @@ from contextlib import suppress
 from datetime import date
 from decimal import Decimal
 from functools import cached_property, partial
+from itertools import chain
 from pathlib import Path
 from typing import TypeVar
 
@@ -53,7 +54,7 @@ class Notation:
     def parse_number(self, text: str) -> Decimal:
         values = interpret_number(text, self.currency)
         if not values:
-            raise ValueError(f"{quote_value(text)} is not a number.")
+            raise ValueError(f"{quote_value(text)} is not a number; write it as 1234.56, without unit or exponent.")
         if "," not in text and "." in values and self.certain_decimal_separator == ".":
             return values["."]
         return select_value(text, values, self.decimal_separators, "decimal_separator")
@@ -85,8 +86,8 @@ class Notation:
         with suppress(FileError), open_csv_file(self.path, self.dataset, self.file_format.encoding) as file:
             indexes = [index for column, index in file.column_indexes.items() if column.type in column_types]
             for batch in file.iterate_batches():
-                rows = (row for row in batch.rows if len(row) == len(file.header.cells))
-                yield from dict.fromkeys(row[index] for row in rows for index in indexes)
+                columns = [batch.get_column(index) for index in indexes]
+                yield from dict.fromkeys(chain.from_iterable(zip(*columns, strict=True)))
 
 
 def select_value(text: str, values: Mapping[Option, Value], options: Collection[Option], field_name: str) -> Value:

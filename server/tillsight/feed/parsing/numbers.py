@@ -61,7 +61,7 @@ def check_amount_range(value: Decimal, text: str) -> None:
         raise ValueError(f"{quote_value(text)} has more than {MAX_DECIMAL_PLACES} decimal places.")
 
 
-def convert_plain_amounts(cells: tuple[str, ...], separator: DecimalSeparator) -> list[str] | None:
+def convert_plain_amounts(cells: list[str], separator: DecimalSeparator) -> list[str] | None:
     """Return `cells` with decimal dots if all are valid amounts of the form -123.45, checking them in one match."""
     amount = rf"-?[0-9]{{1,{MAX_INTEGER_DIGITS}}}+(?:[{separator}][0-9]{{1,{MAX_DECIMAL_PLACES}}}+)?+"
     joined_cells = "\n".join(cells)

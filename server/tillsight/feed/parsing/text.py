@@ -5,6 +5,7 @@ import unicodedata
 
 from tillsight.feed.parsing.errors import quote_value
 
+SPACE = re.compile(r"[\t\u00a0\u2009\u202f]")
 CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 # Text that already starts with apostrophes before a formula character gets one more, which keeps escaping reversible.
 FORMULA_START = re.compile(r"'*[=+\-@]")
@@ -24,7 +25,8 @@ def unescape_text(text: str) -> str:
 
 
 def normalize_text(text: str) -> str:
-    return unicodedata.normalize("NFC", text)
+    """Give texts that look the same the same characters."""
+    return unicodedata.normalize("NFC", SPACE.sub(" ", text))
 
 
 def check_text(text: str, max_length: int) -> None:
