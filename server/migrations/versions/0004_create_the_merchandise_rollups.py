@@ -52,6 +52,7 @@ def create_names() -> None:
         "ix_merchandise_names_code",
         "merchandise_names",
         ["company_id", "dimension", "code", "named_on", "pos_id", "dataset"],
+        postgresql_include=["name"],
     )
 
 

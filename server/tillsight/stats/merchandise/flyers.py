@@ -1,6 +1,6 @@
 """The Flyers screen and one flyer's detail. Only the sales inside the period count."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import date
 from typing import Any
 
@@ -22,9 +22,9 @@ from tillsight.stats.merchandise.schemas import (
 )
 from tillsight.stats.merchandise.sources import FLYER_SALES, FlyerSums
 from tillsight.stats.periods import ComparedPeriods, Period
-from tillsight.stats.rollups.reader import read_sums
+from tillsight.stats.rollups.reader import read_sums, read_totals
 from tillsight.stats.rollups.sources import Source
-from tillsight.stats.rollups.sums import Key, add_sums
+from tillsight.stats.rollups.sums import add_sums, regroup_sums
 from tillsight.stats.schemas import get_period_response_fields
 from tillsight.stats.scope import StatsScope
 
@@ -77,24 +77,20 @@ def build_totals(flyer_count: int, current: FlyerSums, previous: FlyerSums) -> F
     )
 
 
-def add_listed_flyers(flyers: Iterable[FlyerSummary], sums: dict[Key, FlyerSums]) -> FlyerSums:
-    return add_sums(FlyerSums, (sums.get((flyer.flyer_id,), NO_SALES) for flyer in flyers))
-
-
 def build_flyers(scope: StatsScope, periods: ComparedPeriods, group: str | None) -> FlyersResponse:
     flyers, previous_flyers = (list_flyers(scope, period) for period in periods)
-    source = select_sales([*flyers, *previous_flyers], group)
-    sales, previous_sales = read_sums(source, FlyerSums, scope, periods, ("flyer_id",))
-    total = add_listed_flyers(flyers, sales)
-    group_codes = read_sales(scope, select_sales(flyers), periods.current, "group_code")
+    [all_sales] = read_sums(select_sales(flyers), FlyerSums, scope, [periods.current], ("flyer_id", "group_code"))
+    [previous_total] = read_totals(select_sales(previous_flyers, group), FlyerSums, scope, [periods.previous])
+    sales = regroup_sums(FlyerSums, {key: sums for key, sums in all_sales.items() if group in (None, key[1])}, [0])
+    total = add_sums(FlyerSums, sales.values())
     return FlyersResponse(
         **get_period_response_fields(scope, periods),
-        totals=build_totals(len(flyers), total, add_listed_flyers(previous_flyers, previous_sales)),
+        totals=build_totals(len(flyers), total, previous_total),
         rows=[
             FlyerRow(**dict(flyer), **calculate_row_fields(sales.get((flyer.flyer_id,), NO_SALES), total))
             for flyer in flyers
         ],
-        group_options=build_options(load_names(scope, Dimension.group, group_codes)),
+        group_options=build_options(load_names(scope, Dimension.group, {code for _, code in all_sales})),
     )
 
 

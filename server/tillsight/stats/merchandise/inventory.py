@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import date
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from tillsight.stats.formulas import ZERO, calculate_percent
 from tillsight.stats.merchandise.models import Dimension
@@ -16,9 +16,9 @@ from tillsight.stats.merchandise.schemas import (
     InventoryResponse,
     InventoryRow,
     InventoryTotals,
-    MonthlyMovement,
 )
 from tillsight.stats.periods import Period
+from tillsight.stats.rollups.planner import DISABLE_SORT
 from tillsight.stats.schemas import DateRange, get_response_fields
 from tillsight.stats.scope import StatsScope
 
@@ -32,7 +32,8 @@ COUNTS_SQL = f"""
     GROUP BY group_code
     ORDER BY shortage_qty DESC, name, code
 """
-MOVEMENTS_SQL = """
+MOVEMENTS_SQL = f"""
+    {DISABLE_SORT}
     SELECT code, month, sum(purchased_value), sum(sold_value) FROM stock_sums
     WHERE company_id = :company_id AND pos_id = ANY(:summed_pos_ids) AND dimension = :dimension
       AND month BETWEEN :start AND :end
@@ -44,7 +45,8 @@ REPORTED_MONTHS_SQL = """
       AND date BETWEEN :start AND :end
 """
 
-Movements = Mapping[date, MonthlyMovement]
+# The fields of each month's `MonthlyMovement`. Validating nested rows in one call is faster than constructing each.
+Movements = Mapping[date, dict[str, Any]]
 
 
 class Quantities(NamedTuple):
@@ -58,16 +60,16 @@ def load_empty_movements(scope: StatsScope, window: Period) -> Movements:
     rows = fetch_rows(scope, REPORTED_MONTHS_SQL, start=window.start, end=window.end)
     values = {row.date: ZERO for row in rows}
     return {
-        month: MonthlyMovement(month=month, purchased_value=values.get(month), sold_value=values.get(month))
+        month: {"month": month, "purchased_value": values.get(month), "sold_value": values.get(month)}
         for month in list_months(scope.today)
     }
 
 
 def load_movements(scope: StatsScope, dimension: Dimension, window: Period, empty: Movements) -> dict[str, Movements]:
-    movements: defaultdict[str, dict[date, MonthlyMovement]] = defaultdict(lambda: dict(empty))
+    movements: defaultdict[str, dict[date, dict[str, Any]]] = defaultdict(lambda: dict(empty))
     rows = fetch_rows(scope, MOVEMENTS_SQL, dimension=dimension, start=window.start, end=window.end)
     for code, month, purchased_value, sold_value in rows:
-        movements[code][month] = MonthlyMovement(month=month, purchased_value=purchased_value, sold_value=sold_value)
+        movements[code][month] = {"month": month, "purchased_value": purchased_value, "sold_value": sold_value}
     return dict(movements)
 
 
@@ -84,15 +86,15 @@ def build_figures(quantities: Quantities, movements: Movements) -> InventoryFigu
         shortage_percent=calculate_percent(shortage_qty, abs(book_qty)),
         surplus_qty=surplus_qty,
         surplus_percent=calculate_percent(surplus_qty, abs(book_qty)),
-        purchased_value=sum((movement.purchased_value or ZERO for movement in movements.values()), ZERO),
-        sold_value=sum((movement.sold_value or ZERO for movement in movements.values()), ZERO),
+        purchased_value=sum((movement["purchased_value"] or ZERO for movement in movements.values()), ZERO),
+        sold_value=sum((movement["sold_value"] or ZERO for movement in movements.values()), ZERO),
     )
 
 
 def build_row(count: Record, movements: Movements) -> InventoryRow:
     figures = build_figures(Quantities(count.counted_qty, count.book_qty, count.shortage_qty), movements)
     return InventoryRow(
-        **vars(figures),
+        **dict(figures),
         code=count.code,
         name=count.name,
         counted_on=count.counted_on,
@@ -109,7 +111,7 @@ def build_totals(rows: Sequence[InventoryRow], movements: Movements) -> Inventor
         shortage_qty=sum((row.shortage_qty for row in rows), ZERO),
     )
     return InventoryTotals(
-        **vars(build_figures(quantities, movements)),
+        **dict(build_figures(quantities, movements)),
         group_count=len(rows),
         shortage_group_count=sum(row.shortage_qty > 0 for row in rows),
         surplus_group_count=sum(row.surplus_qty > 0 for row in rows),

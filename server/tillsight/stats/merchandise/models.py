@@ -22,7 +22,11 @@ class MerchandiseName(ShopFact):
 
     __tablename__ = "merchandise_names"
     __table_args__ = (
-        Index("ix_merchandise_names_code", "company_id", "dimension", "code", "named_on", "pos_id", "dataset"),
+        Index(
+            "ix_merchandise_names_code",
+            *("company_id", "dimension", "code", "named_on", "pos_id", "dataset"),
+            postgresql_include=["name"],
+        ),
     )
 
     month: Mapped[dt.date] = mapped_column(primary_key=True)

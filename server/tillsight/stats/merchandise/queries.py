@@ -1,6 +1,7 @@
 """Execution of SQL that is restricted to a scope."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 
 from sqlalchemy import Row, text
@@ -10,6 +11,7 @@ from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
 from tillsight.stats.scope import StatsScope
 
 Record = Row[*tuple[Any, ...]]
+parse_sql = cache(text)
 
 
 def fetch_rows(scope: StatsScope, sql: str, **parameters: object) -> Sequence[Record]:
@@ -21,4 +23,4 @@ def fetch_rows(scope: StatsScope, sql: str, **parameters: object) -> Sequence[Re
         "pos_ids": pos_ids,
         "summed_pos_ids": [WHOLE_COMPANY_ID] if scope.is_whole_company else pos_ids,
     }
-    return db.session.execute(text(sql), scope_parameters | parameters).all()
+    return db.session.execute(parse_sql(sql), scope_parameters | parameters).all()

@@ -8,6 +8,7 @@ from tillsight.stats.merchandise.names import build_name_sql, build_options
 from tillsight.stats.merchandise.queries import fetch_rows
 from tillsight.stats.merchandise.schemas import FilterOption, StockResponse
 from tillsight.stats.merchandise.stock_formulas import ShopStock, Snapshot, build_month_row, build_totals
+from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
 from tillsight.stats.schemas import DateRange, get_response_fields
 from tillsight.stats.scope import StatsScope
 
@@ -41,34 +42,39 @@ def load_shop_stocks(scope: StatsScope, group: str | None, brand: str | None) ->
     return shops
 
 
-def get_first_shown_month(shops: list[ShopStock], window_start: date) -> date:
-    """Return the oldest month whose rows the window shows; it precedes the window when stock carries into it."""
-    carried_months = (
-        max((month for month in shop.snapshots if month <= window_start), default=window_start)
-        for shop in shops
-        if not shop.is_closed_on(window_start)
-    )
-    return min(carried_months, default=window_start)
+def list_carried_months(shops: list[ShopStock], window_start: date) -> list[date]:
+    """Return the months whose stock is that of the window's first month; they may precede the window."""
+    open_shops = [shop for shop in shops if not shop.is_closed_on(window_start)]
+    return list({month for shop in open_shops if (month := shop.find_reported_month(window_start))})
 
 
-def load_options(scope: StatsScope, dimension: Dimension, first_month: date) -> list[FilterOption]:
+def load_options(scope: StatsScope, dimension: Dimension, months: list[date]) -> list[FilterOption]:
+    """Probing the scope for each of the company's codes is faster than reading all rows of several shops."""
     sql = f"""
-        SELECT code, {build_name_sql(dimension, "codes.code")} AS name FROM (
+        SELECT code, {build_name_sql(dimension, "codes.code")} AS name
+        FROM (
             SELECT DISTINCT code FROM stock_sums
-            WHERE company_id = :company_id AND pos_id = ANY(:summed_pos_ids) AND dimension = :dimension
-              AND month BETWEEN :first_month AND :today
+            WHERE company_id = :company_id AND pos_id = '{WHOLE_COMPANY_ID}' AND dimension = :dimension
+              AND month = ANY(:months)
         ) codes
+        WHERE :is_whole_company OR (
+            SELECT true FROM stock_sums
+            WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND dimension = :dimension
+              AND month = ANY(:months) AND code = codes.code
+            LIMIT 1
+        )
     """
-    rows = fetch_rows(scope, sql, dimension=dimension, first_month=first_month)
+    rows = fetch_rows(scope, sql, dimension=dimension, months=months, is_whole_company=scope.is_whole_company)
     return build_options({row.code: row.name for row in rows})
 
 
 def build_stock(scope: StatsScope, group: str | None, brand: str | None) -> StockResponse:
     window = get_window(scope.today)
+    months = list_months(scope.today)
     shops = load_shop_stocks(scope, group, brand)
-    rows = [build_month_row(shops, month, scope.today) for month in list_months(scope.today)]
+    rows = [build_month_row(shops, month, scope.today) for month in months]
     totals = build_totals(shops, rows, scope.today)
-    first_month = get_first_shown_month(shops, window.start)
+    shown_months = [*months, *list_carried_months(shops, window.start)]
     has_monthly_figures = any(row.stock_value or row.stock_qty or row.purchased_value or row.sold_value for row in rows)
     return StockResponse(
         **get_response_fields(scope),
@@ -76,6 +82,6 @@ def build_stock(scope: StatsScope, group: str | None, brand: str | None) -> Stoc
         has_data=has_monthly_figures or totals.average_stock_value != 0,
         totals=totals,
         months=rows,
-        group_options=load_options(scope, Dimension.group, first_month),
-        brand_options=load_options(scope, Dimension.brand, first_month),
+        group_options=load_options(scope, Dimension.group, shown_months),
+        brand_options=load_options(scope, Dimension.brand, shown_months),
     )

@@ -34,11 +34,11 @@ class ShopStock:
     def is_closed_on(self, day: date) -> bool:
         return is_archived(self.point_of_sale, day)
 
-    def find_snapshot(self, month: date) -> Snapshot | None:
-        """Return the snapshot of `month` or, without one, the latest earlier snapshot."""
+    def find_reported_month(self, month: date) -> date | None:
+        """Return `month` if the shop reported it, or else the latest earlier reported month."""
         if month in self.snapshots:
-            return self.snapshots[month]
-        return next((self.snapshots[earlier] for earlier in reversed(self.snapshots) if earlier < month), None)
+            return month
+        return max((reported for reported in self.snapshots if reported < month), default=None)
 
     def list_snapshots(self, months: Iterable[date]) -> list[Snapshot]:
         return [self.snapshots[month] for month in months if month in self.snapshots]
@@ -51,7 +51,7 @@ def sum_reported(values: Sequence[Decimal]) -> Decimal | None:
 def build_month_row(shops: Sequence[ShopStock], month: date, today: date) -> StockMonthRow:
     stock_date = min(get_whole_month(month).end, today)
     open_shops = [shop for shop in shops if not shop.is_closed_on(stock_date)]
-    held = [snapshot for shop in open_shops if (snapshot := shop.find_snapshot(month))]
+    held = [shop.snapshots[source] for shop in open_shops if (source := shop.find_reported_month(month))]
     reported = [shop.snapshots[month] for shop in shops if month in shop.snapshots]
     carried_forward_shop_count = len(held) - sum(month in shop.snapshots for shop in open_shops)
     return StockMonthRow(

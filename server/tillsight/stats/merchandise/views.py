@@ -1,6 +1,7 @@
 """The routes of flyers, stock, inventory and guarantees."""
 
 from apiflask import APIBlueprint
+from flask import Response
 from flask.blueprints import BlueprintSetupState
 from werkzeug.routing import BaseConverter
 
@@ -17,6 +18,7 @@ from tillsight.stats.merchandise.schemas import (
 )
 from tillsight.stats.schemas import PeriodQuery, ShopQuery
 from tillsight.stats.scope import build_scope
+from tillsight.stats.views import serialize_response
 
 blueprint = APIBlueprint("merchandise", __name__, url_prefix="/stats")
 
@@ -38,9 +40,9 @@ def register_text_converter(state: BlueprintSetupState) -> None:
 @blueprint.input(FlyerQuery, location="query", arg_name="query")
 @blueprint.output(FlyersResponse)
 @blueprint.doc(responses=[403])
-def get_flyers(query: FlyerQuery) -> FlyersResponse:
+def get_flyers(query: FlyerQuery) -> Response:
     scope = build_scope(get_current_user(), query.pos)
-    return flyers.build_flyers(scope, query.resolve_periods(scope.today), query.group)
+    return serialize_response(flyers.build_flyers(scope, query.resolve_periods(scope.today), query.group))
 
 
 @blueprint.get("/flyers/<text:id>")
@@ -48,9 +50,9 @@ def get_flyers(query: FlyerQuery) -> FlyersResponse:
 @blueprint.input(FlyerQuery, location="query", arg_name="query")
 @blueprint.output(FlyerDetailResponse)
 @blueprint.doc(responses=[403])
-def get_flyer(id: str, query: FlyerQuery) -> FlyerDetailResponse:
+def get_flyer(id: str, query: FlyerQuery) -> Response:
     scope = build_scope(get_current_user(), query.pos)
-    return flyers.build_flyer(scope, id, query.resolve_periods(scope.today), query.group)
+    return serialize_response(flyers.build_flyer(scope, id, query.resolve_periods(scope.today), query.group))
 
 
 @blueprint.get("/stock")
@@ -58,8 +60,8 @@ def get_flyer(id: str, query: FlyerQuery) -> FlyerDetailResponse:
 @blueprint.input(StockQuery, location="query", arg_name="query")
 @blueprint.output(StockResponse)
 @blueprint.doc(responses=[403])
-def get_stock(query: StockQuery) -> StockResponse:
-    return stock.build_stock(build_scope(get_current_user(), query.pos), query.group, query.brand)
+def get_stock(query: StockQuery) -> Response:
+    return serialize_response(stock.build_stock(build_scope(get_current_user(), query.pos), query.group, query.brand))
 
 
 @blueprint.get("/inventory")
@@ -67,8 +69,8 @@ def get_stock(query: StockQuery) -> StockResponse:
 @blueprint.input(ShopQuery, location="query", arg_name="query")
 @blueprint.output(InventoryResponse)
 @blueprint.doc(responses=[403])
-def get_inventory(query: ShopQuery) -> InventoryResponse:
-    return inventory.build_inventory(build_scope(get_current_user(), query.pos))
+def get_inventory(query: ShopQuery) -> Response:
+    return serialize_response(inventory.build_inventory(build_scope(get_current_user(), query.pos)))
 
 
 @blueprint.get("/guarantees")
@@ -76,6 +78,6 @@ def get_inventory(query: ShopQuery) -> InventoryResponse:
 @blueprint.input(PeriodQuery, location="query", arg_name="query")
 @blueprint.output(GuaranteesResponse)
 @blueprint.doc(responses=[403])
-def get_guarantees(query: PeriodQuery) -> GuaranteesResponse:
+def get_guarantees(query: PeriodQuery) -> Response:
     scope = build_scope(get_current_user(), query.pos)
-    return guarantees.build_guarantees(scope, query.resolve_periods(scope.today))
+    return serialize_response(guarantees.build_guarantees(scope, query.resolve_periods(scope.today)))
