@@ -42,11 +42,12 @@ def upgrade() -> None:
     create_table("desk_rollups", [sa.Column(key, sa.Text) for key in DESK_KEYS], DESK_MEASURES)
     create_table("level_rollups", [sa.Column(key, sa.Text) for key in LEVEL_KEYS], AMOUNTS)
     fill_tables()
+    create_department_rollups()
     create_level_names()
 
 
 def downgrade() -> None:
-    for table in ("level_names", "level_rollups", "desk_rollups", "hour_rollups", "sale_rollups"):
+    for table in ("level_names", "department_rollups", "level_rollups", "desk_rollups", "hour_rollups", "sale_rollups"):
         op.drop_table(table)
     SPAN_TYPE.drop(op.get_bind())
 
@@ -91,6 +92,16 @@ def insert_sums(
         f"INSERT INTO {table} (span, {', '.join(columns)}) "
         f"SELECT '{span}', {', '.join(columns.values())} FROM {source} GROUP BY {', '.join(grouping.values())}"
     )
+
+
+def create_department_rollups() -> None:
+    table, keys = "department_rollups", {"level1_code": "level1_code"}
+    create_table(table, [sa.Column("level1_code", sa.Text)], AMOUNTS)
+    insert_sums(table, "level_sales", "pos_id", "day", keys, AMOUNTS)
+    shop_days = f"{table} WHERE span = 'day' AND pos_id <> {WHOLE_COMPANY_ID}"
+    insert_sums(table, shop_days, WHOLE_COMPANY_ID, "day", keys, AMOUNTS)
+    for span in ("week", "month"):
+        insert_sums(table, f"{table} WHERE span = 'day'", "pos_id", span, keys, AMOUNTS)
 
 
 def create_level_names() -> None:

@@ -1,12 +1,14 @@
 """The formulas that several statistics share. None stands for a figure that has no value."""
 
-from decimal import ROUND_DOWN, Context, Decimal
+from decimal import Context, Decimal
 from fractions import Fraction
 
 ZERO = Decimal(0)
 QUOTIENT_PRECISION = Decimal("0.000001")
+RATIO_SCALE = Decimal(10**6)
+PERCENT_SCALE = 100 * RATIO_SCALE
 # Holds the product of two sums. The default context has 28 digits, too few for a large sum divided by 0.0001.
-WIDE_CONTEXT = Context(prec=57, rounding=ROUND_DOWN)
+WIDE_CONTEXT = Context(prec=76)
 
 
 def calculate_ratio(numerator: Decimal | int, denominator: Decimal | int) -> Decimal | None:
@@ -15,7 +17,7 @@ def calculate_ratio(numerator: Decimal | int, denominator: Decimal | int) -> Dec
 
 
 def calculate_percent(part: Decimal | int, whole: Decimal | int) -> Decimal | None:
-    return divide_truncated(WIDE_CONTEXT.multiply(part, 100), whole) if whole else None
+    return divide_truncated(part, whole, PERCENT_SCALE) if whole else None
 
 
 def calculate_delta_percent(current: Decimal | int, previous: Decimal | int) -> Decimal | None:
@@ -35,7 +37,8 @@ def convert_fraction(value: Fraction) -> Decimal:
     return divide_truncated(value.numerator, value.denominator)
 
 
-def divide_truncated(numerator: Decimal | int, denominator: Decimal | int) -> Decimal:
-    quotient = WIDE_CONTEXT.quantize(WIDE_CONTEXT.divide(numerator, denominator), QUOTIENT_PRECISION)
+def divide_truncated(numerator: Decimal | int, denominator: Decimal | int, scale: Decimal = RATIO_SCALE) -> Decimal:
+    """`scale` is the number of millionths in the result when `numerator` equals `denominator`."""
+    millionths = WIDE_CONTEXT.divide_int(WIDE_CONTEXT.multiply(numerator, scale), denominator)
     # A negative zero would be displayed with its sign.
-    return quotient or ZERO
+    return WIDE_CONTEXT.multiply(millionths, QUOTIENT_PRECISION) if millionths else ZERO

@@ -10,7 +10,7 @@ from tillsight.errors import ApiError
 from tillsight.stats.comparison import build_comparison, calculate_comparison_fields
 from tillsight.stats.rollups.level_names import load_level_names
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
-from tillsight.stats.rollups.sources import SALES_BY_LEVEL
+from tillsight.stats.rollups.sources import SALES_BY_DEPARTMENT, SALES_BY_LEVEL
 from tillsight.stats.rollups.sums import Amounts, Key, add_sums
 from tillsight.stats.schemas import Comparison, Coverage, PeriodQuery, PeriodResponse, get_period_response_fields
 from tillsight.stats.scope import StatsScope
@@ -72,7 +72,8 @@ def build_levels(scope: StatsScope, query: LevelsQuery) -> LevelsResponse:
     # The columns of level1 come first and those of level2 last; a department and its groups share one.
     levels = [level1, level2] if level2 else [level1]
     columns = tuple(dict.fromkeys(column for level in levels for column in LEVEL_COLUMNS[level]))
-    current, previous = read_sums(SALES_BY_LEVEL, Amounts, scope, periods, columns)
+    source = SALES_BY_LEVEL if Level.group in levels else SALES_BY_DEPARTMENT
+    current, previous = read_sums(source, Amounts, scope, periods, columns)
     keys_by_parent = defaultdict(list)
     parent_key_length = len(LEVEL_COLUMNS[level1])
     for key in sorted(current.keys() | previous.keys()):

@@ -60,7 +60,7 @@ def build_run_rates(
             has_sales=(index,) in month_to_date,
             month_to_date_revenue=month_to_date.get((index,), Amounts()).revenue,
             previous_revenue=previous_month.get((index,), Amounts()).revenue,
-            elapsed_open_days=sum(day <= today.day for day in status.open_days),
+            elapsed_open_days=status.count_open_days(today),
         )
         for index, status in enumerate(statuses)
     ]
@@ -71,7 +71,7 @@ def project_revenue(run_rates: list[RunRate], end: date) -> Decimal:
     # Shops with the same calendar share one exact division.
     revenue_by_ratio: dict[tuple[int, int], Decimal] = {}
     for run_rate in run_rates:
-        open_day_count = sum(day <= end.day for day in run_rate.status.open_days)
+        open_day_count = run_rate.status.count_open_days(end)
         ratio = (open_day_count, run_rate.elapsed_open_days) if run_rate.elapsed_open_days else (1, 1)
         revenue_by_ratio[ratio] = revenue_by_ratio.get(ratio, ZERO) + run_rate.month_to_date_revenue
     projections = (Fraction(revenue) * Fraction(*ratio) for ratio, revenue in revenue_by_ratio.items())

@@ -1,7 +1,8 @@
 """Which shops are open, and which have sent today's data."""
 
+from bisect import bisect_right
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import text
@@ -10,7 +11,7 @@ from tillsight.companies.models import PointOfSale
 from tillsight.database import db
 from tillsight.stats.periods import Period
 from tillsight.stats.schemas import Coverage
-from tillsight.stats.scope import StatsScope
+from tillsight.stats.scope import StatsScope, is_archived
 
 ISO_SUNDAY = 7
 HOURS_PER_DAY = 24
@@ -36,12 +37,15 @@ class ShopStatus:
     shop: PointOfSale
     # The hour, in the company's time zone, at which today's data was extracted; None before the shop has sent any.
     sync_hour: int | None
-    # Days of the current month.
-    open_days: frozenset[int]
+    # Days of the current month, in ascending order.
+    open_days: list[int]
 
     @property
     def has_reported(self) -> bool:
         return self.sync_hour is not None
+
+    def count_open_days(self, last_day: date) -> int:
+        return bisect_right(self.open_days, last_day.day)
 
 
 def load_statuses(scope: StatsScope, dataset: str, calendar_period: Period) -> list[ShopStatus]:
@@ -61,10 +65,10 @@ def load_statuses(scope: StatsScope, dataset: str, calendar_period: Period) -> l
     statuses = []
     for shop, (extracted_at, listed_open_days) in zip(scope.shops, rows.all(), strict=True):
         open_days = default_open_days if listed_open_days is None else listed_open_days
-        if shop.archived_on is not None:
-            open_days = [day for day in open_days if scope.today.replace(day=day) <= shop.archived_on]
+        if is_archived(shop, calendar_period.end):
+            open_days = [day for day in open_days if not is_archived(shop, scope.today.replace(day=day))]
         sync_hour = get_sync_hour(scope, extracted_at) if extracted_at else None
-        statuses.append(ShopStatus(shop, sync_hour, frozenset(open_days)))
+        statuses.append(ShopStatus(shop, sync_hour, sorted(open_days)))
     return statuses
 
 

@@ -96,6 +96,16 @@ SALES_BY_LEVEL = Rollup(
     measures=Amounts._fields,
     day_source=None,
 )
+SALES_BY_DEPARTMENT = Rollup(
+    table=tables.department_rollups,
+    relation="department_rollups",
+    keys=("level1_code",),
+    measures=Amounts._fields,
+    day_source=SALES_BY_LEVEL,
+)
 
 # In rebuild order: a rollup follows its `day_source`.
-ROLLUPS_BY_DATASET = {"sale_docs": (SALES_BY_HOUR, SALES, SALES_BY_DESK), "level_sales": (SALES_BY_LEVEL,)}
+ROLLUPS_BY_DATASET = {
+    "sale_docs": (SALES_BY_HOUR, SALES, SALES_BY_DESK),
+    "level_sales": (SALES_BY_LEVEL, SALES_BY_DEPARTMENT),
+}

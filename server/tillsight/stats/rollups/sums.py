@@ -51,7 +51,7 @@ Sums = TypeVar("Sums", bound=NamedSums)
 
 
 def add_sums(sums_type: type[Sums], items: Iterable[Sums]) -> Sums:
-    return sums_type(*map(sum, zip(sums_type(), *items, strict=True)))
+    return sums_type(*map(sum, zip(*items, strict=True)))
 
 
 def add_period_sums(sums_type: type[Sums], sums_by_period: list[dict[Key, Sums]]) -> list[Sums]:

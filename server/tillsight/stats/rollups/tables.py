@@ -38,6 +38,7 @@ sale_rollups = define_table("sale_rollups", {}, SALE_MEASURES)
 hour_rollups = define_table("hour_rollups", {"weekday": SmallInteger(), "hour": SmallInteger()}, SALE_MEASURES)
 desk_rollups = define_table("desk_rollups", {"desk_code": Text(), "operator_code": Text()}, DeskSums._fields)
 level_rollups = define_table("level_rollups", {"level1_code": Text(), "level2_code": Text()}, Amounts._fields)
+department_rollups = define_table("department_rollups", {"level1_code": Text()}, Amounts._fields)
 
 # The names on a group's latest row. A row without a group name is kept apart, so that it hides no earlier name.
 level_names = Table(
