@@ -25,6 +25,7 @@ function ConfiguredApp(): ReactElement {
     if (i18n.language !== language) i18n.changeLanguage(language);
   }, [i18n, language]);
 
+  useLayoutEffect(() => device.setAppearance(settings.appearance), [device, settings.appearance]);
   const systemScheme = useColorScheme();
   const isDark = (settings.appearance === 'system' ? systemScheme : settings.appearance) === 'dark';
 

@@ -17,7 +17,7 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ isAnony
   }
 };
 
-export const API_TAGS = ['Profile', 'Statistics', 'AdminCompany', 'AdminShops', 'AdminUsers'] as const;
+export const API_TAGS = ['Profile', 'Statistics', 'AdminCompany', 'AdminUsers'] as const;
 
 /** Each file of this directory injects the endpoints of one area. */
 export const api = createApi({

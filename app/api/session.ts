@@ -26,7 +26,35 @@ const sessionApi = api.injectEndpoints({
         }
       },
     }),
+
+    requestPasswordReset: build.mutation<unknown, Schemas['PasswordResetAddress']>({
+      query: (data) => ({ url: '/auth/password-resets', method: 'POST', data, isAnonymous: true }),
+    }),
+
+    /** The server revokes every earlier token, so the new ones are stored. */
+    changePassword: build.mutation<null, Schemas['PasswordChange']>({
+      async queryFn(change, { extra }) {
+        const { client } = extra as Services;
+        try {
+          await client.setTokens((await client.authenticated.post<Schemas['Tokens']>('/me/password', change)).data);
+          return { data: null };
+        } catch (error) {
+          return { error: toApiError(error) };
+        }
+      },
+    }),
+
+    updateProfile: build.mutation<Schemas['Profile'], Schemas['ProfileUpdate']>({
+      query: (data) => ({ url: '/me', method: 'PATCH', data }),
+      invalidatesTags: (result) => (result ? ['Profile'] : []),
+    }),
   }),
 });
 
-export const { useGetProfileQuery, useStartSessionMutation } = sessionApi;
+export const {
+  useChangePasswordMutation,
+  useGetProfileQuery,
+  useRequestPasswordResetMutation,
+  useStartSessionMutation,
+  useUpdateProfileMutation,
+} = sessionApi;

@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findLanguage } from '@/lang/languages';
 import { useAppDispatch, useIsLicenceActive } from '@/store/hooks';
 import { applyProfile } from '@/store/sessionActions';
-import { useGetProfileQuery } from './session';
+import { useGetProfileQuery, useUpdateProfileMutation } from './session';
 
 const POLLING_INTERVAL_MS = 300_000;
 const RENEWAL_POLLING_INTERVAL_MS = 30_000;
@@ -16,4 +18,12 @@ export function useProfileUpdates(): void {
   useEffect(() => {
     if (data) dispatch(applyProfile(data));
   }, [data, dispatch, fulfilledTimeStamp]);
+
+  // E-mails follow the app's language.
+  const language = findLanguage([useTranslation().i18n.language]);
+  const mailLanguage = data?.language;
+  const [updateProfile] = useUpdateProfileMutation();
+  useEffect(() => {
+    if (mailLanguage && mailLanguage !== language) updateProfile({ language });
+  }, [language, mailLanguage, updateProfile]);
 }

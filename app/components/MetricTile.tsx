@@ -14,6 +14,8 @@ interface Props {
   icon: IconName;
   label: string;
   value: string;
+  /** A line below the figure, such as a part of it. */
+  note?: string;
   /** Last year's value, or a note. */
   caption?: string;
   /** Omit it for a figure without a comparison; null shows a dash. */
@@ -27,7 +29,7 @@ export function useTileWidth(): number {
   return fontScale >= SINGLE_COLUMN_FONT_SCALE ? contentWidth : Math.floor((contentWidth - spacing.gap) / 2);
 }
 
-export function MetricTile({ icon, label, value, caption, delta, deltaKind, testID }: Props): ReactElement {
+export function MetricTile({ icon, label, value, note, caption, delta, deltaKind, testID }: Props): ReactElement {
   const width = useTileWidth();
   return (
     <Card style={{ width }} testID={testID}>
@@ -41,6 +43,11 @@ export function MetricTile({ icon, label, value, caption, delta, deltaKind, test
         <FittedText variant="figure" maxWidth={width - 2 * spacing.card}>
           {value}
         </FittedText>
+        {note !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {note}
+          </Text>
+        )}
         <View style={styles.footer}>
           {caption !== undefined && (
             <Text variant="caption" color="secondaryText" style={styles.text}>
@@ -61,7 +68,7 @@ export function TileGrid({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  content: { gap: 4 },
+  content: { flexGrow: 1, gap: 4 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   footer: {
     flexDirection: 'row',
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 4,
     minHeight: 20,
+    marginTop: 'auto',
   },
   text: { flexShrink: 1 },
 });

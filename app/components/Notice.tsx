@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import type { Action } from './SectionHeader';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   icon: IconName;
@@ -21,16 +22,11 @@ export function Notice({ icon, message, tone = 'neutral', action, accessory, tes
   const styles = useStyles();
   const isNeutral = tone === 'neutral';
   const color = isNeutral ? 'text' : tone;
+  useAnnouncement(isNeutral ? undefined : message);
   return (
     <View role={isNeutral ? undefined : 'alert'} style={[styles.notice, styles[tone]]} testID={testID}>
       <Icon name={icon} size={18} color={isNeutral ? 'primary' : tone} />
-      <Text
-        variant="label"
-        weight={isNeutral ? 'regular' : 'medium'}
-        color={color}
-        aria-live={isNeutral ? 'off' : 'polite'}
-        style={styles.message}
-      >
+      <Text variant="label" weight={isNeutral ? 'regular' : 'medium'} color={color} style={styles.message}>
         {message}
       </Text>
       {accessory}

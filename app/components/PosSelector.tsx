@@ -8,7 +8,7 @@ import { SelectPill } from './SelectPill';
 
 export function PosSelector(): ReactElement {
   const { t } = useTranslation();
-  const { formatShortInstant } = useFormat();
+  const { formatLastSync } = useFormat();
   const dispatch = useAppDispatch();
   const { shops } = useProfile();
   const selectedShop = useSelectedShop();
@@ -23,7 +23,7 @@ export function PosSelector(): ReactElement {
     ...shops.map((shop) => ({
       value: shop.id,
       label: shop.name,
-      caption: shop.last_sync ? t('common.lastSync', { time: formatShortInstant(shop.last_sync) }) : t('common.noSync'),
+      caption: formatLastSync(shop.last_sync),
       icon: 'store' as const,
     })),
   ];

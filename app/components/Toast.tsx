@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { MAX_PAGE_WIDTH, radius, spacing } from '@/config/layout';
 import { createThemedStyles } from '@/config/theme';
 import type { Action } from './SectionHeader';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface ToastProps {
   message: string;
@@ -14,7 +15,7 @@ export interface ToastProps {
 /** Floats over the bottom of its parent. `bottomInset` is the part of the parent that the system covers. */
 export function Toast({ message, action, bottomInset }: ToastProps & { bottomInset: number }): ReactElement {
   const styles = useStyles();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={[styles.layer, { bottom: bottomInset + spacing.gap }]}>
       <View role="alert" style={styles.toast}>

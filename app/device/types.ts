@@ -18,18 +18,13 @@ export interface TokenStorage {
   clearTokens(): Promise<void>;
 }
 
-export interface StoredFile {
-  name: string;
-  size: number;
-  modifiedAt: Date;
-}
-
 /** Files in the app's private storage. Paths are relative and use forward slashes. */
 export interface FileStorage {
   /** Resolves with an empty list when `directory` does not exist. */
-  listFiles(directory: string): Promise<StoredFile[]>;
+  listFileNames(directory: string): Promise<string[]>;
   /** Writes `text` as UTF-8 and creates the missing directories. */
   writeFile(path: string, text: string): Promise<void>;
+  /** Rejects when `targetPath` exists. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Does nothing when `path` does not exist. */
   deleteFile(path: string): Promise<void>;
@@ -75,5 +70,7 @@ export interface DeviceServices {
   /** The user's languages in order of preference, such as ['it-IT', 'en-GB']. */
   getLanguageTags(): string[];
   getNow(): Date;
+  /** Applies the appearance setting to the system's own dialogs. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -10,7 +10,7 @@ import type { DateRange } from '@/format/periods';
 import { useAppDispatch, useSelectedShop } from '@/store/hooks';
 import { buildCsv } from './buildCsv';
 import { buildBaseName } from './fileNames';
-import { saveExport } from './saveExport';
+import { saveExport } from './savedFiles';
 import { useDecimalSeparator } from './useDecimalSeparator';
 
 export interface ExportSource {

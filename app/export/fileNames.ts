@@ -30,3 +30,7 @@ export function findUnusedName(baseName: string, existingNames: string[]): strin
     name = `${baseName}_${counter}${CSV_EXTENSION}`;
   return name;
 }
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}

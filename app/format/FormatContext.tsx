@@ -11,6 +11,8 @@ export interface Format extends NumberFormat, DateFormat {
   formatInstant(time: string | number): string;
   /** "15:04" today, otherwise with the date. */
   formatShortInstant(time: string | number): string;
+  /** "Last sync 15:04", or "No data yet". */
+  formatLastSync(time: string | null): string;
 }
 
 const FormatContext = createContext<Format | null>(null);
@@ -26,6 +28,14 @@ export function FormatProvider({ children }: PropsWithChildren): ReactElement {
     const dateFormat = createDateFormat(i18n.language, timeZone);
     const getDate = (time: string | number) => getBusinessDate(new Date(time), timeZone);
     const getToday = () => getBusinessDate(device.getNow(), timeZone);
+
+    function formatShortInstant(instant: string | number): string {
+      const date = getDate(instant);
+      const time = dateFormat.formatTime(instant);
+      const isThisYear = date.slice(0, 4) === getToday().slice(0, 4);
+      return date === getToday() ? time : `${dateFormat.formatDate(date, isThisYear ? 'dayMonth' : 'date')}, ${time}`;
+    }
+
     return {
       ...createNumberFormat(i18n.language, currency),
       ...dateFormat,
@@ -36,12 +46,8 @@ export function FormatProvider({ children }: PropsWithChildren): ReactElement {
         if (date === shiftDate(getToday(), -1)) return t('common.yesterdayAt', { time });
         return t('common.dateAt', { date: dateFormat.formatDate(date), time });
       },
-      formatShortInstant(instant) {
-        const date = getDate(instant);
-        const time = dateFormat.formatTime(instant);
-        const isThisYear = date.slice(0, 4) === getToday().slice(0, 4);
-        return date === getToday() ? time : `${dateFormat.formatDate(date, isThisYear ? 'dayMonth' : 'date')}, ${time}`;
-      },
+      formatShortInstant,
+      formatLastSync: (time) => (time ? t('common.lastSync', { time: formatShortInstant(time) }) : t('common.noSync')),
     };
   }, [currency, device, i18n.language, t, timeZone]);
 

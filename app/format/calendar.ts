@@ -1,4 +1,5 @@
-import moment from 'moment';
+// The zone rules are bundled because older phones lack some zone names. Only recent instants are converted.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 export const ISO_DATE = 'YYYY-MM-DD';
 
@@ -16,13 +17,12 @@ export function countDays(from: string, to: string): number {
   return parseDate(to).diff(parseDate(from), 'days') + 1;
 }
 
-const dateFormats = new Map<string | undefined, Intl.DateTimeFormat>();
+/** Returns the calendar date at `time` in `timeZone`. */
+export function getBusinessDate(time: Date, timeZone = 'UTC'): string {
+  return moment.tz(time, timeZone).format(ISO_DATE);
+}
 
-/** Returns the calendar date at `time` in `timeZone`, or in the phone's zone when that is undefined. */
-export function getBusinessDate(time: Date, timeZone: string | undefined): string {
-  const dateFormat =
-    dateFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-  dateFormats.set(timeZone, dateFormat);
-  return moment.utc(dateFormat.format(time), 'MM/DD/YYYY').format(ISO_DATE);
+/** Returns the time of day, such as 15:04, at `time` in `timeZone`. */
+export function getTimeOfDay(time: Date, timeZone = 'UTC'): string {
+  return moment.tz(time, timeZone).format('HH:mm');
 }

@@ -1,5 +1,5 @@
 import 'moment/locale/it';
-import { parseDate } from './calendar';
+import { getTimeOfDay, parseDate } from './calendar';
 import type { DateRange } from './periods';
 
 const DATE_PATTERNS = {
@@ -38,12 +38,6 @@ export function capitalize(text: string): string {
 }
 
 export function createDateFormat(locale: string, timeZone: string | undefined): DateFormat {
-  const timeFormat = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
   const formatDate: DateFormat['formatDate'] = (date, style = 'date') =>
     parseDate(date).locale(locale).format(DATE_PATTERNS[style]);
   const formatHour = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
@@ -52,7 +46,7 @@ export function createDateFormat(locale: string, timeZone: string | undefined): 
     formatDate,
     formatHour,
     formatHourRange: (hour) => `${formatHour(hour)} – ${formatHour(hour + 1)}`,
-    formatTime: (time) => timeFormat.format(new Date(time)),
+    formatTime: (time) => getTimeOfDay(new Date(time), timeZone),
     formatRange({ from, to }) {
       if (from === to) return formatDate(to, 'full');
       const isSame = (unit: 'month' | 'year') => parseDate(from).isSame(parseDate(to), unit);

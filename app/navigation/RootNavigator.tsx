@@ -36,7 +36,8 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {/* A full-screen back gesture would take over drags on the charts. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
         {role ? (
           <>
             <Stack.Screen name="Main" component={MainTabs} />

@@ -28,7 +28,7 @@ export type RootStackParams = {
   Exports: undefined;
   Settings: undefined;
   ChangePassword: undefined;
-  Admin: undefined;
+  Admin: { section: 'feed' } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

@@ -7,7 +7,7 @@ import { createBrowserStorage } from './browserStorage';
 const { PREVIEW_API_URL, PREVIEW_NOW } = import.meta.env;
 
 const getNow = () => (PREVIEW_NOW ? new Date(PREVIEW_NOW) : new Date());
-const files = createFileStorage(createBrowserStorage('files'), getNow);
+const files = createFileStorage(createBrowserStorage('files'));
 
 /** A download stands in for the share sheet. */
 async function downloadFile(path: string): Promise<void> {
@@ -41,5 +41,8 @@ export const browserDevice: DeviceServices = {
   connectivity: { subscribe: subscribeToConnectivity },
   getLanguageTags: () => [...navigator.languages],
   getNow,
+  setAppearance(appearance) {
+    document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  },
   DatePicker: BrowserDatePicker,
 };

@@ -15,7 +15,7 @@ export interface ReadableFileStorage extends FileStorage {
 }
 
 /** Keeps each file's text in `storage`, under its path. */
-export function createFileStorage(storage: KeyValueStorage, getNow: () => Date): ReadableFileStorage {
+export function createFileStorage(storage: KeyValueStorage): ReadableFileStorage {
   async function readFile(path: string): Promise<string> {
     const text = await storage.getItem(path);
     if (text === null) throw new Error(`The file ${path} does not exist.`);
@@ -30,15 +30,9 @@ export function createFileStorage(storage: KeyValueStorage, getNow: () => Date):
       await storage.setItem(targetPath, await readFile(sourcePath));
       await storage.removeItem(sourcePath);
     },
-    async listFiles(directory) {
+    async listFileNames(directory) {
       const paths = (await storage.getAllKeys()).filter((path) => path.startsWith(`${directory}/`));
-      return Promise.all(
-        paths.map(async (path) => ({
-          name: path.slice(directory.length + 1),
-          size: new TextEncoder().encode(await readFile(path)).length,
-          modifiedAt: getNow(),
-        }))
-      );
+      return paths.map((path) => path.slice(directory.length + 1));
     },
   };
 }

@@ -26,7 +26,7 @@ export function createTestDevice() {
     appVersion: '1.0.0',
     storage: createMemoryStorage(),
     tokenStorage: createTokenStorage(createMemoryStorage()),
-    files: createFileStorage(createMemoryStorage(), getNow),
+    files: createFileStorage(createMemoryStorage()),
     sharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
@@ -42,6 +42,7 @@ export function createTestDevice() {
     setOnline: (isOnline: boolean) => connectivityListeners.forEach((listener) => listener(isOnline)),
     getLanguageTags: () => ['en-GB'],
     getNow,
+    setAppearance: jest.fn(),
     DatePicker: () => null,
   };
   return device satisfies DeviceServices;

@@ -27,7 +27,7 @@ export function ChartTooltip({ title, lines, anchorX, top }: Props): ReactElemen
   const width = Math.min(textWidth * fontScale + 2 * PADDING + 2, cardWidth);
   const left = Math.min(Math.max(anchorX - width / 2, 0), cardWidth - width);
   return (
-    <View aria-live="polite" style={[styles.tooltip, { top, left, width }]} testID="chart-tooltip">
+    <View style={[styles.tooltip, { top, left, width }]} testID="chart-tooltip">
       <Text variant="caption" weight="bold" color="onOverlay">
         {title}
       </Text>

@@ -255,6 +255,6 @@ describe('export', () => {
     await pressRole('button', 'Export');
 
     expect(screen.getByText(/^The file could not be saved/)).toBeOnTheScreen();
-    expect(await device.files.listFiles('exports')).toEqual([]);
+    expect(await device.files.listFileNames('exports')).toEqual([]);
   });
 });

@@ -51,7 +51,7 @@ function getViewState({ query: { data, error }, emptyState }: Props, isLicenceAc
 export function StatScreen(props: Props): ReactElement {
   const { title, isPushed, query, controls, emptyState, table, exportSource, hasPosSelector = true } = props;
   const { t } = useTranslation();
-  const { formatInstant, formatShortInstant } = useFormat();
+  const { formatInstant, formatLastSync } = useFormat();
   const state = getViewState(props, useIsLicenceActive());
   const refreshControl = useRefreshControl(query.refetch);
   const [exportToast, setExportToast] = useTimedToast();
@@ -64,7 +64,7 @@ export function StatScreen(props: Props): ReactElement {
   const toast = exportToast ?? (isRetryable ? { message: translateError(t, error), action: retry } : undefined);
   const pageStyle = usePageStyle(toast !== undefined);
 
-  const syncLabel = data?.last_sync ? t('common.lastSync', { time: formatShortInstant(data.last_sync) }) : undefined;
+  const syncLabel = data?.last_sync ? formatLastSync(data.last_sync) : undefined;
   // The blank line keeps the page from jumping when the sync time arrives.
   const subtitle = props.subtitle ?? (isPushed ? undefined : (syncLabel ?? ' '));
   const actions = state !== 'licence' && (

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import type { DeviceServices } from '@/device/types';
 import { version } from '../../../app.json';
@@ -22,6 +23,7 @@ export function createDeviceServices(): DeviceServices {
     connectivity: createConnectivity(),
     getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
     getNow: () => new Date(),
+    setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     DatePicker,
   };
 }

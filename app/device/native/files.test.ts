@@ -81,13 +81,11 @@ describe('files', () => {
     await files.writeFile('exports/sales.csv', 'abc');
     await files.writeFile('exports/7/stock.csv', 'a');
 
-    expect(await files.listFiles('exports')).toEqual([
-      { name: 'sales.csv', size: 3, modifiedAt: new Date('2026-11-19T10:00:00Z') },
-    ]);
+    expect(await files.listFileNames('exports')).toEqual(['sales.csv']);
   });
 
   test('a missing directory has an empty listing', async () => {
-    expect(await files.listFiles('exports')).toEqual([]);
+    expect(await files.listFileNames('exports')).toEqual([]);
   });
 
   test('moving creates the target directory', async () => {

@@ -8,12 +8,10 @@ async function createParentDirectory(absolutePath: string): Promise<void> {
 }
 
 export const files: FileStorage = {
-  async listFiles(directory) {
+  async listFileNames(directory) {
     const absolutePath = resolvePath(directory);
     if (!(await exists(absolutePath))) return [];
-    return (await readDir(absolutePath))
-      .filter((entry) => entry.isFile())
-      .map(({ name, size, mtime }) => ({ name, size, modifiedAt: mtime ?? new Date(0) }));
+    return (await readDir(absolutePath)).filter((entry) => entry.isFile()).map(({ name }) => name);
   },
 
   async writeFile(path, text) {

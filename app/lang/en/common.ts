@@ -34,4 +34,10 @@ export const common = {
   excludesVat: 'Amounts exclude VAT.',
   showThisMonth: 'Show this month',
   showPreviousPeriod: 'Show previous period',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you entered has not been saved.',
+  discard: 'Discard',
+  delete: 'Delete',
+  share: 'Share',
+  tooLong: 'Use at most {{count}} characters',
 };

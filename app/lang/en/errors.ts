@@ -21,4 +21,5 @@ export const errors = {
   INVALID_PERIOD: 'These dates are not a valid period',
   PERIOD_IN_FUTURE: 'A period can’t end after today',
   PERIOD_TOO_LONG: 'A period can last 366 days at most',
+  FILE_ERROR: 'The file could not be accessed',
 };

@@ -1,1 +1,22 @@
-export const settings = {};
+export const settings = {
+  language: 'Language',
+  followPhone: 'Same as the phone',
+  appearance: 'Appearance',
+  light: 'Light',
+  dark: 'Dark',
+  decimalSeparator: 'CSV decimal separator',
+  comma: 'Comma',
+  commaExample: '1234,56 with “;” between columns',
+  dot: 'Dot',
+  dotExample: '1234.56 with “,” between columns',
+  about: 'Licence and app',
+  licenceActive: 'Licence active',
+  licenceValidUntil: 'Valid until {{date}}',
+  licenceExpired: 'Expired on {{date}}',
+  version: 'Version {{version}}',
+  account: 'Account',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage:
+    'The figures saved for offline use are removed from this phone. Your exports stay, and return when you sign in again.',
+};

@@ -34,4 +34,10 @@ export const common = {
   excludesVat: 'Importi al netto di IVA.',
   showThisMonth: 'Mostra questo mese',
   showPreviousPeriod: 'Mostra il periodo precedente',
+  discardTitle: 'Annullare le modifiche?',
+  discardMessage: 'Quello che hai inserito non è stato salvato.',
+  discard: 'Scarta',
+  delete: 'Elimina',
+  share: 'Condividi',
+  tooLong: 'Usa al massimo {{count}} caratteri',
 };

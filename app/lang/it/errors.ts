@@ -21,4 +21,5 @@ export const errors = {
   INVALID_PERIOD: 'Queste date non sono un periodo valido',
   PERIOD_IN_FUTURE: 'Un periodo non può finire dopo oggi',
   PERIOD_TOO_LONG: 'Un periodo può durare al massimo 366 giorni',
+  FILE_ERROR: 'Impossibile accedere al file',
 };

@@ -1,1 +1,22 @@
-export const settings = {};
+export const settings = {
+  language: 'Lingua',
+  followPhone: 'Come il telefono',
+  appearance: 'Aspetto',
+  light: 'Chiaro',
+  dark: 'Scuro',
+  decimalSeparator: 'Separatore decimale CSV',
+  comma: 'Virgola',
+  commaExample: '1234,56 con “;” tra le colonne',
+  dot: 'Punto',
+  dotExample: '1234.56 con “,” tra le colonne',
+  about: 'Licenza e app',
+  licenceActive: 'Licenza attiva',
+  licenceValidUntil: 'Valida fino al {{date}}',
+  licenceExpired: 'Scaduta il {{date}}',
+  version: 'Versione {{version}}',
+  account: 'Account',
+  signOut: 'Esci',
+  signOutTitle: 'Vuoi uscire?',
+  signOutMessage:
+    'I dati salvati per l’uso offline vengono rimossi da questo telefono. Le tue esportazioni restano e le ritrovi al prossimo accesso.',
+};

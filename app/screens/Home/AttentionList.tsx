@@ -13,7 +13,7 @@ const LAST_SEVEN_DAYS = { mode: 'rolling_week' } as const;
 
 function AttentionRow({ item }: { item: Schemas['AttentionItem'] }): ReactElement {
   const { t } = useTranslation();
-  const { formatCurrency, formatDate, formatQuantity, formatShortInstant } = useFormat();
+  const { formatCurrency, formatDate, formatQuantity, formatLastSync } = useFormat();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { role } = useProfile();
@@ -25,11 +25,11 @@ function AttentionRow({ item }: { item: Schemas['AttentionItem'] }): ReactElemen
           icon="sync-alert"
           tone="warning"
           title={t('home.attention.noSync', { shop: item.pos_name })}
-          caption={
-            item.last_sync ? t('common.lastSync', { time: formatShortInstant(item.last_sync) }) : t('common.noSync')
-          }
+          caption={formatLastSync(item.last_sync)}
           onPress={() =>
-            role === 'admin' ? navigation.navigate('Admin') : navigation.navigate('Shops', { period: { mode: 'day' } })
+            role === 'admin'
+              ? navigation.navigate('Admin', { section: 'feed' })
+              : navigation.navigate('Shops', { period: { mode: 'day' } })
           }
         />
       );

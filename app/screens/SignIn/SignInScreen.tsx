@@ -7,11 +7,12 @@ import { object, string } from 'yup';
 import { isTransientError } from '@/api/errors';
 import { useStartSessionMutation } from '@/api/session';
 import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/form/ErrorNotice';
+import { buildEmailRule } from '@/components/form/rules';
+import { TextField } from '@/components/form/TextField';
 import { Logo } from '@/components/Logo';
-import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { translateError } from '@/lang/translateError';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
@@ -22,7 +23,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const [startSession, { error, isLoading, isUninitialized }] = useStartSessionMutation();
 
   const schema = object({
-    email: string().trim().required(t('auth.emailRequired')).email(t('auth.emailInvalid')),
+    email: buildEmailRule(t),
     password: string().required(t('auth.passwordRequired')),
   });
   const { control, getValues, handleSubmit, setFocus } = useForm({
@@ -49,7 +50,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
             {t('auth.tagline')}
           </Text>
         </View>
-        {refusal ? <Notice tone="negative" icon="alert-circle-outline" message={translateError(t, refusal)} /> : null}
+        <ErrorNotice error={refusal} />
         <TextField
           control={control}
           name="email"

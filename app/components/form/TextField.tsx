@@ -5,8 +5,9 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { radius, spacing } from '@/config/layout';
 import { createThemedStyles, useTheme } from '@/config/theme';
 import { fonts, MAX_FONT_SCALE } from '@/config/typography';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface Props<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -33,6 +34,7 @@ export function TextField<Values extends FieldValues>({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const errorMessage = fieldState.error?.message;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.container}>
@@ -69,7 +71,7 @@ export function TextField<Values extends FieldValues>({
         )}
       </View>
       {(errorMessage ?? hint) !== undefined && (
-        <Text variant="caption" color={errorMessage ? 'negative' : 'secondaryText'} aria-live="polite">
+        <Text variant="caption" color={errorMessage ? 'negative' : 'secondaryText'}>
           {errorMessage ?? hint}
         </Text>
       )}

@@ -1,11 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { exportSaved } from '@/store/exports';
+import { exportDeleted, exportMoved, exportSaved } from '@/store/exports';
 import type { AppThunk } from '@/store/types';
 import { findUnusedName } from './fileNames';
-
-export function getExportDirectory(userId: string): string {
-  return `exports/${userId}`;
-}
 
 interface NewExport {
   screen: string;
@@ -19,11 +15,11 @@ export const saveExport =
   async (dispatch, getState, { device }) => {
     const userId = getState().session.profile?.id;
     if (!userId) throw new Error('saveExport requires a signed-in user.');
-    const directory = getExportDirectory(userId);
+    const directory = `exports/${userId}`;
     const temporaryPath = `${directory}/${nanoid()}.tmp`;
     try {
       await device.files.writeFile(temporaryPath, text);
-      const existingNames = (await device.files.listFiles(directory)).map(({ name }) => name);
+      const existingNames = await device.files.listFileNames(directory);
       const path = `${directory}/${findUnusedName(baseName, existingNames)}`;
       await device.files.moveFile(temporaryPath, path);
       dispatch(exportSaved({ userId, path, screen, createdAt: device.getNow().getTime() }));
@@ -32,4 +28,20 @@ export const saveExport =
       await device.files.deleteFile(temporaryPath);
       throw error;
     }
+  };
+
+export const renameExport =
+  (sourcePath: string, fileName: string): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { device }) => {
+    const targetPath = sourcePath.slice(0, sourcePath.lastIndexOf('/') + 1) + fileName;
+    if (targetPath === sourcePath) return;
+    await device.files.moveFile(sourcePath, targetPath);
+    dispatch(exportMoved({ sourcePath, targetPath }));
+  };
+
+export const deleteExport =
+  (path: string): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { device }) => {
+    await device.files.deleteFile(path);
+    dispatch(exportDeleted(path));
   };
