@@ -17,3 +17,5 @@ threads = MAX_SOCKET_COUNT + HTTP_THREAD_COUNT
 # Longer than the 60 seconds for which common proxies keep an idle connection.
 keepalive = 75
 graceful_timeout = 20
+# Its default path is shared by all of a user's gunicorn instances, and signals suffice to manage the server.
+control_socket_disable = True

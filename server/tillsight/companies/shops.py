@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import any_, exists, func, select, update
 
 from tillsight.auth.models import UserProfile
 from tillsight.clock import get_now
@@ -19,7 +19,7 @@ HAS_STATISTICS = exists().where(
 
 
 def lock_shop(company: Company, pos_id: UUID) -> PointOfSale:
-    """Waits for a running import of the shop, and keeps a later one out until the commit."""
+    """An import also locks its shops before it commits, so it cannot store rows for a deleted shop."""
     shop = db.session.get(PointOfSale, (company.id, pos_id), with_for_update=True, populate_existing=True)
     if shop is None:
         raise ApiError(404, "NOT_FOUND", f"The company has no shop with id={pos_id}.")
@@ -78,6 +78,7 @@ def remove_from_allowed_shops(shop: PointOfSale) -> None:
     remaining_ids = func.array_remove(UserProfile.allowed_pos, shop.id)
     db.session.execute(
         update(UserProfile)
-        .where(UserProfile.company_id == shop.company_id, func.cardinality(remaining_ids) > 0)
+        .filter_by(company_id=shop.company_id)
+        .where(any_(UserProfile.allowed_pos) == shop.id, func.cardinality(remaining_ids) > 0)
         .values(allowed_pos=remaining_ids)
     )
