@@ -1,1 +1,27 @@
-export const shops = {};
+export const shops = {
+  rankBy: 'Rank by',
+  rankings: {
+    revenue: 'By revenue',
+    margin: 'By margin',
+    margin_percent: 'By margin %',
+    change: 'By revenue change',
+  },
+  compareWith: 'Compare with',
+  sameHour: 'vs last year by {{time}}',
+  sameHourHint: 'The last day counts only the hours before {{time}}, in both years.',
+  byTime: 'by {{time}}',
+  wholeDay: 'vs whole day',
+  wholeDayHint: 'Today so far is set against the whole day last year.',
+  allShops: 'All shops',
+  likeForLike: 'Like for like',
+  noLikeForLike: 'No shop sold in both periods',
+  rank: 'Rank {{rank}}',
+  share: '{{percent}} of total',
+  notReported: 'No data today',
+  notLikeForLike: 'Not like for like',
+  archived: 'Archived',
+  revenueShare: 'Revenue share %',
+  marginShare: 'Margin share %',
+  sameHourChange: 'Revenue change % by {{time}}',
+  footnote: 'Like for like counts only the shops with sales in both periods. Amounts exclude VAT.',
+};

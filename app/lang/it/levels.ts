@@ -1,1 +1,22 @@
-export const levels = {};
+export const levels = {
+  title: 'Redditività per livelli',
+  firstLevel: 'Primo livello',
+  secondLevel: 'Secondo livello',
+  noSecondLevel: 'Un solo livello',
+  names: {
+    department: 'Reparto',
+    group: 'Gruppo',
+    pos: 'Punto vendita',
+  },
+  by: {
+    department: 'Per reparto',
+    group: 'Per gruppo',
+    pos: 'Per punto vendita',
+  },
+  unassigned: 'Non assegnato',
+  moversTitle: 'Cosa ha mosso il margine',
+  otherMovers: 'Altri {{rowCount}}…',
+  todayIncomplete: 'Oggi è incompleto ed è confrontato con un giorno intero dell’anno precedente.',
+  dateIncomplete: 'I dati di {{date}} sono incompleti.',
+  footnote: 'Sotto ogni valore c’è l’anno precedente. Importi al netto di IVA.',
+};

@@ -1,1 +1,27 @@
-export const shops = {};
+export const shops = {
+  rankBy: 'Ordina per',
+  rankings: {
+    revenue: 'Per ricavi',
+    margin: 'Per margine',
+    margin_percent: 'Per margine %',
+    change: 'Per variazione ricavi',
+  },
+  compareWith: 'Confronta con',
+  sameHour: 'vs anno prec. alle {{time}}',
+  sameHourHint: 'Dell’ultimo giorno contano solo le ore prima delle {{time}}, in entrambi gli anni.',
+  byTime: 'alle {{time}}',
+  wholeDay: 'vs giorno intero',
+  wholeDayHint: 'Il parziale di oggi è confrontato con l’intera giornata dell’anno precedente.',
+  allShops: 'Tutti i negozi',
+  likeForLike: 'A parità di rete',
+  noLikeForLike: 'Nessun negozio con vendite in entrambi i periodi',
+  rank: 'Posizione {{rank}}',
+  share: '{{percent}} del totale',
+  notReported: 'Nessun dato oggi',
+  notLikeForLike: 'Fuori parità di rete',
+  archived: 'Archiviato',
+  revenueShare: 'Quota ricavi %',
+  marginShare: 'Quota margine %',
+  sameHourChange: 'Ricavi variazione % alle {{time}}',
+  footnote: 'A parità di rete contano solo i negozi con vendite in entrambi i periodi. Importi al netto di IVA.',
+};
