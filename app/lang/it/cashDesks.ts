@@ -1,1 +1,52 @@
-export const cashDesks = {};
+export const cashDesks = {
+  figures: {
+    receipt_count: 'Scontrini',
+    invoice_count: 'Fatture',
+    total_revenue: 'Totale',
+    average_receipt: 'Scontrino medio',
+    receipt_revenue: 'Valore scontrini',
+    invoice_revenue: 'Valore fatture',
+    receipt_with_invoice_count: 'Scontrini con fattura',
+  },
+  shortAverage: 'Media',
+  shortValue: 'Valore',
+  withInvoice: '{{value}} con fattura',
+  invoiceValue: 'per {{value}}',
+  receiptCount_one: '{{value}} scontrino',
+  receiptCount_other: '{{value}} scontrini',
+  desks: {
+    title: 'Casse',
+    label: 'Cassa',
+    name: 'Cassa {{code}}',
+    unassigned: 'Senza cassa',
+  },
+  operators: {
+    title: 'Operatori',
+    label: 'Operatore',
+    name: 'Operatore {{code}}',
+    unassigned: 'Senza operatore',
+  },
+  timeSlots: {
+    title: 'Fasce orarie',
+    receipt_count: 'Scontrini per fascia oraria',
+    receipt_revenue: 'Valore per fascia oraria',
+    peak: 'Picco {{hours}}',
+    noPeak: 'Nessun picco',
+    summary: '{{measure}}, {{dates}}. {{peak}}. La tabella Fasce orarie elenca tutte le barre.',
+  },
+  heatMap: {
+    title: 'Ore di punta',
+    unit: 'scontrini per giorno di apertura',
+    average: 'In media {{value}} scontrini',
+    total_one: '{{receipts}} in {{count}} giorno',
+    total_other: '{{receipts}} in {{count}} giorni',
+    pending: 'Non ancora sincronizzato',
+    summary: 'Ora di punta di ogni giorno della settimana, in scontrini per giorno di apertura. {{peaks}}.',
+    weekday: 'Giorno della settimana',
+    dayCount: 'Giorni di apertura',
+    averageTitle: 'Scontrini per giorno di apertura',
+  },
+  empty: 'Nessuno scontrino e nessuna fattura in questo periodo, né nello stesso periodo dell’anno precedente.',
+  footnote:
+    'Una fattura con scontrino fiscale conta una sola volta, come scontrino. Importi al netto di IVA, DDT esclusi.',
+};

@@ -1,0 +1,40 @@
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '@/api/types';
+import { SectionHeader } from '@/components/SectionHeader';
+import { TableList } from '@/components/table/TableList';
+import { useTable } from '@/components/table/useTable';
+import { spacing } from '@/config/layout';
+import { useFormat } from '@/format/FormatContext';
+import { buildOperatorTable } from './buildDeskTables';
+import { DeskSummary } from './DeskSummary';
+import { TimeSlotChart } from './TimeSlotChart';
+import { buildTimeSlotTable, type SlotMeasure } from './timeSlots';
+import { TimeSlotSection } from './TimeSlotSection';
+
+/** One desk's figures, hours and operators. `children` precede them. */
+export function DeskDetail({
+  data,
+  children,
+}: PropsWithChildren<{ data: Schemas['CashDesksResponse'] }>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [measure, setMeasure] = useState<SlotMeasure>('receipt_count');
+  const operatorModel = useMemo(() => buildOperatorTable(data, t), [data, t]);
+  const timeSlotModel = useMemo(() => buildTimeSlotTable(data, measure, t, format), [data, format, measure, t]);
+  const table = useTable(operatorModel);
+
+  return (
+    <TableList table={table} footer={<TimeSlotSection model={timeSlotModel} />} contentContainerStyle={styles.content}>
+      {children}
+      <DeskSummary data={data} />
+      {data.time_slots.length > 0 && <TimeSlotChart data={data} measure={measure} onChangeMeasure={setMeasure} />}
+      <SectionHeader title={operatorModel.title} />
+    </TableList>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.page },
+});
