@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DecimalValue } from '@/api/types';
-import { DeltaBadge, type DeltaKind } from './DeltaBadge';
+import { DeltaBadge } from './DeltaBadge';
 import { ShareBar } from './ShareBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,13 +11,12 @@ interface Props {
   caption?: string;
   value: string;
   delta: DecimalValue;
-  deltaKind?: DeltaKind;
   sharePercent: DecimalValue;
   onPress?(): void;
 }
 
 /** A ranked row of a ListCard: a name, its figure and change, and a share bar. */
-export function ShareRow({ label, caption, value, delta, deltaKind, sharePercent, onPress }: Props): ReactElement {
+export function ShareRow({ label, caption, value, delta, sharePercent, onPress }: Props): ReactElement {
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible style={styles.row} {...(onPress && { onPress })}>
@@ -36,7 +35,9 @@ export function ShareRow({ label, caption, value, delta, deltaKind, sharePercent
           <Text variant="label" weight="medium">
             {value}
           </Text>
-          <DeltaBadge value={delta} kind={deltaKind} />
+          <View style={styles.badge}>
+            <DeltaBadge value={delta} />
+          </View>
         </View>
       </View>
       <ShareBar percent={sharePercent} />
@@ -47,6 +48,7 @@ export function ShareRow({ label, caption, value, delta, deltaKind, sharePercent
 const styles = StyleSheet.create({
   row: { gap: 8, paddingVertical: 12 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  names: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  badge: { minWidth: 62, alignItems: 'flex-end' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, maxWidth: '100%' },
 });

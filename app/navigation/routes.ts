@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Schemas } from '@/api/types';
 import type { PeriodSelection } from '@/format/periods';
 
 export type MainTabParams = {
@@ -16,12 +17,12 @@ export type RootStackParams = {
   AcceptInvitation: undefined;
   ResetPassword: { email?: string } | undefined;
   Main: NavigatorScreenParams<MainTabParams> | undefined;
-  /** `to` is the date that all four tabs end on; today by default. */
-  Profitability: { to?: string } | undefined;
+  /** `to` is the date that all four tabs end on; today by default. `mode` is the first tab shown. */
+  Profitability: { to?: string; mode?: 'day' | 'week' | 'month' | 'year' } | undefined;
   Forecast: undefined;
   Shops: { period: PeriodSelection } | undefined;
   Flyers: undefined;
-  FlyerDetail: { flyerId: string; name: string; period: PeriodSelection; group?: string };
+  FlyerDetail: { flyerId: string; name: string; period: PeriodSelection; group?: Schemas['FilterOption'] };
   Stock: undefined;
   Inventory: { groupCode: string } | undefined;
   Guarantees: undefined;

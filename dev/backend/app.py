@@ -1,10 +1,10 @@
-"""The real server for `flask --app dev.backend.app`, with a clock that stays at FIXED_NOW when that variable is set."""
+"""The real server for `flask --app dev.backend.app`, with a clock that tests can fix."""
 
 import os
 from datetime import datetime
 
 import click
-from flask import Flask
+from flask import Flask, has_request_context, request
 from flask.cli import with_appcontext
 
 import tillsight
@@ -12,11 +12,14 @@ from dev.demo.loader import load_demo_data
 from tillsight.clock import get_system_time
 
 
+def get_fixed_time() -> datetime:
+    """Return the time in FIXED_NOW, or in the X-Fixed-Now header of a test that needs another date."""
+    header_time = request.headers.get("X-Fixed-Now") if has_request_context() else None
+    return datetime.fromisoformat(header_time or os.environ["FIXED_NOW"])
+
+
 def create_app() -> Flask:
-    fixed_now = os.environ.get("FIXED_NOW")
-    app = tillsight.create_app(
-        os.environ, (lambda: datetime.fromisoformat(fixed_now)) if fixed_now else get_system_time
-    )
+    app = tillsight.create_app(os.environ, get_fixed_time if os.environ.get("FIXED_NOW") else get_system_time)
     app.cli.add_command(load_demo_command)
     return app
 

@@ -6,6 +6,8 @@ import { estimateTextWidth, textVariants } from '@/config/typography';
 import { Text } from '../Text';
 
 const PADDING = 10;
+const SIDE_OFFSET = 14;
+const MAX_CENTERED_LINE_COUNT = 2;
 
 export interface TooltipContent {
   title: string;
@@ -25,7 +27,10 @@ export function ChartTooltip({ title, lines, anchorX, top }: Props): ReactElemen
     ...[title, ...lines].map((text) => estimateTextWidth(text, textVariants.caption.fontSize))
   );
   const width = Math.min(textWidth * fontScale + 2 * PADDING + 2, cardWidth);
-  const left = Math.min(Math.max(anchorX - width / 2, 0), cardWidth - width);
+  // A tall tooltip would hide the top of its own bar, so it moves aside.
+  const sideLeft = anchorX > cardWidth / 2 ? anchorX - width - SIDE_OFFSET : anchorX + SIDE_OFFSET;
+  const preferredLeft = lines.length > MAX_CENTERED_LINE_COUNT ? sideLeft : anchorX - width / 2;
+  const left = Math.min(Math.max(preferredLeft, 0), cardWidth - width);
   return (
     <View style={[styles.tooltip, { top, left, width }]} testID="chart-tooltip">
       <Text variant="caption" weight="bold" color="onOverlay">

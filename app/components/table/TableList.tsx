@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { spacing } from '@/config/layout';
 import { useReducedMotion } from '../useReducedMotion';
@@ -12,7 +20,7 @@ type Item = VisibleRow | typeof HEADER_ITEM;
 
 /** The list's own header is index 0, so the table's header, its first item, is index 1. */
 const STICKY_INDICES = [1];
-const SCROLL_RETRY_DELAY_MS = 100;
+const SCROLL_DELAY_MS = 100;
 const REVEALED_ROW_POSITION = 0.2;
 
 interface Props
@@ -25,25 +33,32 @@ interface Props
 /** A scrolling page: `children`, then the table with virtualised rows and a sticky header, then `footer`. */
 export function TableList({ table, footer, children, ...listProps }: Props): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
-  const retryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const animated = !useReducedMotion();
   const items: Item[] = table ? [HEADER_ITEM, ...table.visibleRows] : [];
-  const revealedRow = table?.revealedRow;
 
-  function scrollToRevealedRow() {
+  const revealedRow = table?.revealedRow;
+  const lastScrolledRow = useRef<Table['revealedRow']>(undefined);
+  const [scrollAttempt, setScrollAttempt] = useState(0);
+
+  const scrollToRevealedRow = useEffectEvent(() => {
+    lastScrolledRow.current = revealedRow;
     const index = items.findIndex((item) => item !== HEADER_ITEM && item.row.key === revealedRow?.key);
     if (index >= 0) listRef.current?.scrollToIndex({ index, animated, viewPosition: REVEALED_ROW_POSITION });
-  }
+  });
 
   // The delay lets the rows of a newly expanded parent be measured first.
-  const scheduleScroll = useEffectEvent(() => {
-    clearTimeout(retryTimer.current);
-    retryTimer.current = setTimeout(scrollToRevealedRow, SCROLL_RETRY_DELAY_MS);
-  });
   useEffect(() => {
-    if (revealedRow) scheduleScroll();
-    return () => clearTimeout(retryTimer.current);
-  }, [revealedRow]);
+    if (!revealedRow || revealedRow === lastScrolledRow.current) return undefined;
+    const timer = setTimeout(() => scrollToRevealedRow(), SCROLL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [revealedRow, scrollAttempt]);
+
+  // A row beyond the rendered ones has no position yet, so the list moves towards it and tries again.
+  function retryScroll() {
+    listRef.current?.scrollToEnd({ animated: false });
+    lastScrolledRow.current = undefined;
+    setScrollAttempt((attempt) => attempt + 1);
+  }
 
   return (
     <FlatList
@@ -72,11 +87,7 @@ export function TableList({ table, footer, children, ...listProps }: Props): Rea
       // Clipping detaches the sticky header on Android.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      // A row beyond the rendered ones has no position yet: move towards it and try again.
-      onScrollToIndexFailed={() => {
-        listRef.current?.scrollToEnd({ animated: false });
-        retryTimer.current = setTimeout(scrollToRevealedRow, SCROLL_RETRY_DELAY_MS);
-      }}
+      onScrollToIndexFailed={retryScroll}
       {...listProps}
     />
   );

@@ -119,7 +119,7 @@ const MemoizedRow = memo(function Row(props: Props): ReactElement {
       >
         <View style={[styles.row, !isFirst && styles.divider]}>
           {layout.isStacked && label}
-          <View style={styles.cells}>
+          <View style={[styles.cells, layout.isStacked && styles.stackedCells]}>
             {!layout.isStacked && label}
             {layout.columns.map((column) => (
               <Cell key={column.id} column={column} cell={row.cells[column.id]} scale={layout.textScale} />
@@ -161,5 +161,6 @@ const useStyles = createThemedStyles((colors) => ({
   nameLine: { flexDirection: 'row', alignItems: 'center' },
   name: { flexShrink: 1 },
   cells: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  stackedCells: { alignItems: 'flex-start' },
   cell: { alignItems: 'flex-end' },
 }));

@@ -56,7 +56,7 @@ test('a manager who signs in after the owner sees none of the owner’s figures 
   const { server } = await exportHome();
   await pressText('Settings');
   await pressText('Sign out');
-  await pressRole('button', /^Sign out$/);
+  fireEvent.press(screen.getAllByText('Sign out').at(-1));
 
   const owner = loadFixture('me');
   const [shop] = owner.shops;

@@ -21,7 +21,7 @@ export function ProfitabilityScreen({ route }: RootScreenProps<'Profitability'>)
   const [to, setTo] = useState(route.params?.to);
   const [measure, setMeasure] = useState<Measure>('revenue');
   return (
-    <Tab.Navigator tabBar={renderTabBar} backBehavior="none">
+    <Tab.Navigator tabBar={renderTabBar} backBehavior="none" initialRouteName={route.params?.mode}>
       {TABS.map(({ mode, icon }) => (
         <Tab.Screen key={mode} name={mode} options={buildTabOptions(t(`period.units.${mode}`), icon)}>
           {() => (
