@@ -68,3 +68,7 @@ def test_trusted_proxy_supplies_the_client_address(app, environment):
     with run_api(environment | {"TRUSTED_PROXY_COUNT": "1"}) as api:
         assert [request_reset(api, "192.0.2.10") for _ in range(21)] == [204] * 20 + [429]
         assert request_reset(api, "192.0.2.11") == 204
+
+
+def test_responses_forbid_caching(client, headers):
+    assert client.get("/home", headers=headers).headers["Cache-Control"] == "no-store"

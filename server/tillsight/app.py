@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from pathlib import Path
 
 from apiflask import APIFlask
+from flask import Response
 from flask_compress import Compress
 from flask_cors import CORS
 from flask_jwt_extended import JWTManager
@@ -43,6 +44,7 @@ def create_app(environment: Mapping[str, str] = os.environ, get_time: clock.Cloc
     limiter.init_app(app)
     live.init_app(app)
     openapi.init_app(app)
+    app.after_request(forbid_caching)
     Compress(app)
     JWTManager(app)
     Migrate(app, database.db, directory=str(MIGRATIONS_DIRECTORY))
@@ -58,3 +60,9 @@ def create_app(environment: Mapping[str, str] = os.environ, get_time: clock.Cloc
     for views in (admin_views, auth_views, health, merchandise_views, stats_views):
         app.register_blueprint(views.blueprint)
     return app
+
+
+def forbid_caching(response: Response) -> Response:
+    """A phone's HTTP cache would keep figures and tokens on disk after the sign-out."""
+    response.cache_control.no_store = True
+    return response
