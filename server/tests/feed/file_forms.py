@@ -87,6 +87,7 @@ FILE_FORMS = {
     "rows of empty cells": FileForm(edit_rows=lambda rows: [*rows[:2], [" "] * len(rows[0]), *rows[2:], ["", ""]]),
     "repeated header": FileForm(edit_rows=lambda rows: [*rows[:2], rows[0], *rows[2:]]),
     "title": FileForm(edit_content=lambda content: f'"Vendite; novembre, 2026\n\n{content}'),
+    "title padded with cells": FileForm(edit_rows=lambda rows: [["2026"] + [""] * (len(rows[0]) - 1), *rows]),
     "sep= line": FileForm(delimiter=";", edit_content=lambda content: f"sep=;\n{content}"),
     "decomposed accents": FileForm(format_text=lambda text: unicodedata.normalize("NFD", text)),
     "no-break spaces": FileForm(format_text=lambda text: text.replace(" ", "\u00a0")),

@@ -177,3 +177,10 @@ def test_number_is_read_exactly_or_refused_as_ambiguous(create_feed, revenues, s
 
     assert all("ambiguous" in error["message"] for error in errors)
     assert get_revenues(feed.company) == ([] if errors else revenues)
+
+
+@pytest.mark.parametrize("hour", ["09", "09:00", "9:00:00", "9.00"])
+def test_hour_may_be_written_as_a_time(feed, hour):
+    feed.import_files({"sale_docs": build_sale(1, hour=hour)})
+
+    assert [row["hour"] for row in get_stored_rows(feed.company, "sale_docs")] == [9]

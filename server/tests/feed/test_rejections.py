@@ -81,6 +81,7 @@ def test_invalid_value_is_reported_with_line_and_column(feed, dataset_name, colu
     [
         ("", 1, "empty"),
         (VALID_ROW, 1, "is a header"),
+        (VALID_ROW + build_sale(1), 1, "above the header"),
         ("Title\n" + SALE_DOCS_HEADER.replace(",cost", ""), 2, "lacks cost"),
         (SALE_DOCS_HEADER.replace("cost", "cost,Cost"), 1, "more than once"),
         (SALE_DOCS_HEADER + VALID_ROW + "A,2026-11-19,receipt,1,10,,1,5\n", 3, "8 cells"),

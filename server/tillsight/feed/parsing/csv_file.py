@@ -85,8 +85,8 @@ class CsvFile:
         self.line_count = 0
         self.row_length = 0
         self.header = find_header(self.read_leading_lines(MAX_HEADER_LINE), dataset)
-        self.read_leading_lines(self.header.last_line)
         self.column_indexes = self.find_columns([*dataset.columns, EXTRACTED_AT])
+        self.check_title(self.read_leading_lines(self.header.last_line)[: self.header.line - 1])
 
     @property
     def ignored_columns(self) -> list[str]:
@@ -133,6 +133,17 @@ class CsvFile:
             if name in names:
                 column_indexes[column] = names.index(name)
         return column_indexes
+
+    def check_title(self, lines: list[str]) -> None:
+        """Sorting a sheet can move its header below rows of data, which must not be skipped as a title."""
+        required_indexes = [index for column, index in self.column_indexes.items() if not column.is_optional]
+        for line_number, line in enumerate(lines, start=1):
+            cells = next(csv.reader([line], delimiter=self.header.delimiter))
+            values = [cells[index].strip() for index in required_indexes if index < len(cells)]
+            if len(values) == len(required_indexes) and all(values) and any(value[0].isdigit() for value in values):
+                raise FileError(
+                    line_number, f"The row holds data but lies above the header on line {self.header.line}."
+                )
 
     def iterate_batches(self) -> Iterator[RowBatch]:
         """Yield the rows below the header, without empty rows and repetitions of the header."""
