@@ -1,5 +1,7 @@
 """Create the sales rollups"""
 
+from collections.abc import Collection
+
 import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import ENUM
@@ -30,18 +32,14 @@ SALE_MEASURES = {
     "delivery_note_revenue": "sum(revenue) FILTER (WHERE doc_type = 'delivery_note')",
     **AMOUNTS,
 }
-HOUR_KEYS = {"weekday": "date_part('isodow', date)", "hour": "hour"}
-DESK_KEYS = {"desk_code": "desk_code", "operator_code": "operator_code"}
-LEVEL_KEYS = {"level1_code": "level1_code", "level2_code": "level2_code"}
 
 
 def upgrade() -> None:
     SPAN_TYPE.create(op.get_bind())
-    create_table("sale_rollups", [], SALE_MEASURES)
-    create_table("hour_rollups", [sa.Column(key, sa.SmallInteger) for key in HOUR_KEYS], SALE_MEASURES)
-    create_table("desk_rollups", [sa.Column(key, sa.Text) for key in DESK_KEYS], DESK_MEASURES)
-    create_table("level_rollups", [sa.Column(key, sa.Text) for key in LEVEL_KEYS], AMOUNTS)
-    fill_tables()
+    create_sale_rollups()
+    create_hour_rollups()
+    create_desk_rollups()
+    create_level_rollups()
     create_department_rollups()
     create_level_names()
 
@@ -52,70 +50,59 @@ def downgrade() -> None:
     SPAN_TYPE.drop(op.get_bind())
 
 
-def create_table(name: str, keys: list[sa.Column], measures: dict[str, str]) -> None:
-    op.create_table(
-        name,
-        sa.Column("company_id", sa.Uuid),
-        sa.Column("span", SPAN_TYPE),
-        sa.Column("pos_id", sa.Uuid),
-        sa.Column("date", sa.Date),
-        *keys,
-        *(
-            sa.Column(measure, sa.BigInteger if measure.endswith("_count") else sa.Numeric, nullable=False)
-            for measure in measures
-        ),
-        sa.PrimaryKeyConstraint("company_id", "span", "pos_id", "date", *(key.name for key in keys), name=f"pk_{name}"),
-    )
+def create_sale_rollups() -> None:
+    table = "sale_rollups"
+    create_table(table, [], sa.Text, SALE_MEASURES)
+    insert_sums(table, "sale_docs", "day", [], SALE_MEASURES)
+    insert_company_days(table, [], SALE_MEASURES)
+    insert_longer_spans(table, ["week", "month"], [], SALE_MEASURES)
 
 
-def fill_tables() -> None:
-    for pos_id in ("pos_id", WHOLE_COMPANY_ID):
-        for span in ("day", "week", "month"):
-            insert_sums("sale_rollups", "sale_docs", pos_id, span, {}, SALE_MEASURES)
-        for span in ("day", "month"):
-            insert_sums("hour_rollups", "sale_docs", pos_id, span, HOUR_KEYS, SALE_MEASURES)
-        for span in ("week", "month"):
-            insert_sums("level_rollups", "level_sales", pos_id, span, LEVEL_KEYS, AMOUNTS)
-    insert_sums("level_rollups", "level_sales", WHOLE_COMPANY_ID, "day", LEVEL_KEYS, AMOUNTS)
-    desk_docs = "sale_docs WHERE doc_type <> 'delivery_note'"
-    for span in ("day", "week", "month"):
-        insert_sums("desk_rollups", desk_docs, "pos_id", span, DESK_KEYS, DESK_MEASURES)
+def create_hour_rollups() -> None:
+    table, keys = "hour_rollups", ["weekday", "hour"]
+    create_table(table, keys, sa.SmallInteger, SALE_MEASURES)
+    source = "(SELECT *, date_part('isodow', date) AS weekday FROM sale_docs) AS source"
+    insert_sums(table, source, "day", keys, SALE_MEASURES)
+    insert_company_days(table, keys, SALE_MEASURES)
+    insert_longer_spans(table, ["month"], keys, SALE_MEASURES)
 
 
-def insert_sums(
-    table: str, source: str, pos_id: str, span: str, keys: dict[str, str], measures: dict[str, str]
-) -> None:
-    """`keys` and `measures` map the columns of `table` to expressions over `source`."""
-    grouping = {"company_id": "company_id", "pos_id": pos_id, "date": SPAN_STARTS[span], **keys}
-    columns = grouping | {name: f"coalesce({total}, 0)" for name, total in measures.items()}
-    op.execute(
-        f"INSERT INTO {table} (span, {', '.join(columns)}) "
-        f"SELECT '{span}', {', '.join(columns.values())} FROM {source} GROUP BY {', '.join(grouping.values())}"
-    )
+def create_desk_rollups() -> None:
+    table, keys = "desk_rollups", ["desk_code", "operator_code"]
+    create_table(table, keys, sa.Text, DESK_MEASURES)
+    insert_sums(table, "sale_docs WHERE doc_type <> 'delivery_note'", "day", keys, DESK_MEASURES)
+    insert_longer_spans(table, ["week", "month"], keys, DESK_MEASURES)
+
+
+def create_level_rollups() -> None:
+    """The shops' day rows are the facts themselves."""
+    table, keys = "level_rollups", ["level1_code", "level2_code"]
+    create_table(table, keys, sa.Text, AMOUNTS)
+    insert_sums(table, "level_sales", "week", keys, AMOUNTS)
+    insert_sums(table, "level_sales", "day", keys, AMOUNTS, WHOLE_COMPANY_ID)
+    insert_longer_spans(table, ["week"], keys, AMOUNTS)
+    insert_sums(table, f"{table} WHERE span = 'week'", "month", keys, AMOUNTS)
 
 
 def create_department_rollups() -> None:
-    table, keys = "department_rollups", {"level1_code": "level1_code"}
-    create_table(table, [sa.Column("level1_code", sa.Text)], AMOUNTS)
-    insert_sums(table, "level_sales", "pos_id", "day", keys, AMOUNTS)
-    shop_days = f"{table} WHERE span = 'day' AND pos_id <> {WHOLE_COMPANY_ID}"
-    insert_sums(table, shop_days, WHOLE_COMPANY_ID, "day", keys, AMOUNTS)
-    for span in ("week", "month"):
-        insert_sums(table, f"{table} WHERE span = 'day'", "pos_id", span, keys, AMOUNTS)
+    table, keys = "department_rollups", ["level1_code"]
+    create_table(table, keys, sa.Text, AMOUNTS)
+    insert_sums(table, "level_sales", "day", keys, AMOUNTS)
+    insert_company_days(table, keys, AMOUNTS)
+    insert_longer_spans(table, ["week", "month"], keys, AMOUNTS)
 
 
 def create_level_names() -> None:
     op.create_table(
         "level_names",
-        sa.Column("company_id", sa.Uuid),
-        sa.Column("pos_id", sa.Uuid),
-        sa.Column("level1_code", sa.Text),
-        sa.Column("level2_code", sa.Text),
-        sa.Column("has_group_name", sa.Boolean),
+        sa.Column("company_id", sa.Uuid, primary_key=True),
+        sa.Column("pos_id", sa.Uuid, primary_key=True),
+        sa.Column("level1_code", sa.Text, primary_key=True),
+        sa.Column("level2_code", sa.Text, primary_key=True),
+        sa.Column("has_group_name", sa.Boolean, primary_key=True),
         sa.Column("date", sa.Date, nullable=False),
         sa.Column("level1_name", sa.Text),
         sa.Column("level2_name", sa.Text),
-        sa.PrimaryKeyConstraint("company_id", "pos_id", *LEVEL_KEYS, "has_group_name", name="pk_level_names"),
     )
     for pos_id, source in (("pos_id", "level_sales"), (WHOLE_COMPANY_ID, "level_names")):
         op.execute(f"""
@@ -126,3 +113,39 @@ def create_level_names() -> None:
             GROUP BY 1, 2, 3, 4, 7, 8
             ORDER BY 1, 2, 3, 4, 5, 6 DESC, 7, 8
         """)
+
+
+def create_table(name: str, keys: list[str], key_type: type, measures: Collection[str]) -> None:
+    op.create_table(
+        name,
+        sa.Column("company_id", sa.Uuid, primary_key=True),
+        sa.Column("span", SPAN_TYPE, primary_key=True),
+        sa.Column("pos_id", sa.Uuid, primary_key=True),
+        sa.Column("date", sa.Date, primary_key=True),
+        *(sa.Column(key, key_type, primary_key=True) for key in keys),
+        *(
+            sa.Column(measure, sa.BigInteger if measure.endswith("_count") else sa.Numeric, nullable=False)
+            for measure in measures
+        ),
+    )
+
+
+def insert_company_days(table: str, keys: list[str], measures: Collection[str]) -> None:
+    insert_sums(table, table, "day", keys, {name: f"sum({name})" for name in measures}, WHOLE_COMPANY_ID)
+
+
+def insert_longer_spans(table: str, spans: list[str], keys: list[str], measures: Collection[str]) -> None:
+    for span in spans:
+        insert_sums(table, f"{table} WHERE span = 'day'", span, keys, {name: f"sum({name})" for name in measures})
+
+
+def insert_sums(
+    table: str, source: str, span: str, keys: list[str], measures: dict[str, str], pos_id: str = "pos_id"
+) -> None:
+    """`measures` maps the columns of `table` to aggregates over `source`."""
+    grouping = ", ".join(["company_id", pos_id, SPAN_STARTS[span], *keys])
+    totals = ", ".join(f"coalesce({total}, 0)" for total in measures.values())
+    columns = ", ".join(["span", "company_id", "pos_id", "date", *keys, *measures])
+    op.execute(
+        f"INSERT INTO {table} ({columns}) SELECT '{span}', {grouping}, {totals} FROM {source} GROUP BY {grouping}"
+    )

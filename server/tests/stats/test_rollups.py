@@ -1,4 +1,4 @@
-"""The migration sums each rollup straight from the facts; the rebuild derives it from shorter spans. Both agree."""
+"""The migration fills each rollup at once and the rebuild does so upload by upload. Their rows are equal."""
 
 from datetime import date, timedelta
 
