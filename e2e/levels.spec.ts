@@ -82,6 +82,13 @@ test.describe('with two departments', () => {
     await expect(page.getByTestId(/^row-Drinks\//)).toBeInViewport();
   });
 
+  test('a revealed row shows the change of its margin', async ({ page }) => {
+    await page.getByTestId('bar-Fresh').click();
+
+    // 450 against 240
+    await expect(page.getByTestId('row-Fresh')).toContainText('+87.5 %');
+  });
+
   test('another period opens at the top after a row was revealed', async ({ page }) => {
     await page.getByTestId('bar-Drinks').click();
     await expect(page.getByTestId(/^row-Drinks\//)).toBeInViewport();
@@ -103,6 +110,18 @@ test.describe('with two departments', () => {
     await expect(page.getByTestId(/^row-Drinks\//)).toBeInViewport();
     await expect(page.getByRole('tab', { name: 'Rolling week' })).toHaveAttribute('aria-selected', 'true');
   });
+});
+
+test('tapping a bar scrolls to a group beyond the rendered rows', async ({ page, company, signIn }) => {
+  const sales = listNumbers(LARGE_GROUP_COUNT).map((group) => buildSale(TODAY, 'D', `G${group}`, 100, 60));
+  await company.uploadFeed({ level_sales: [...sales, buildSale(TODAY, 'D', 'Loss', 100, 900)] });
+  await signIn(company.admin);
+  await page.getByRole('tab', { name: 'Margins' }).click();
+  await chooseOption(page, 'By department', 'By group');
+
+  await page.getByTestId('bar-D/D/Loss').click();
+
+  await expect(page.getByTestId('row-D/D/Loss')).toBeInViewport();
 });
 
 /** The index of cached results is written after their rows, so it names only results that are stored completely. */
@@ -186,5 +205,9 @@ test('the table of 50 shops and 200 groups works offline after a restart', async
     await page.getByRole('textbox', { name: 'Search' }).fill('g137');
     await expect(page.getByTestId('row-S1/D14/G137')).toContainText('1,380');
     await expect(rows.nth(3)).toHaveAttribute('data-testid', 'row-S2/D14/G137');
+  });
+  await runStep('reveal', async () => {
+    await page.getByTestId('bar-S47').click();
+    await expect(page.getByTestId('row-S47')).toBeInViewport();
   });
 });

@@ -24,9 +24,9 @@ test.beforeEach(async ({ page, signIn }) => {
 
 test('shops are ranked by revenue, with their share and same-hour change', async ({ page }) => {
   await expect(page.getByTestId('ranked-shop')).toHaveText([
-    '1Centro50.0 % of total€1,000+25.0 %',
-    '2Mare30.0 % of total€600+20.0 %',
-    '3Porto20.0 % of total · Not like for like€400—',
+    '1Centro€1,00050.0 % of total+25.0 %',
+    '2Mare€60030.0 % of total+20.0 %',
+    '3Porto€40020.0 % of total · Not like for like—',
   ]);
 });
 
@@ -59,7 +59,7 @@ test('the like-for-like total leaves a new shop out', async ({ page }) => {
 test('tapping a shop selects it and opens its figures for the same period', async ({ page }) => {
   await page.getByRole('tab', { name: 'Month' }).click();
 
-  await page.getByTestId('ranked-shop').getByRole('button', { name: 'Mare' }).click();
+  await page.getByTestId('ranked-shop').filter({ hasText: 'Mare' }).click();
 
   await expect(page.getByRole('button', { name: 'Point of sale: Mare' })).toBeVisible();
   await expect(page.getByTestId('tile-revenue')).toContainText('€600.00');
@@ -67,7 +67,7 @@ test('tapping a shop selects it and opens its figures for the same period', asyn
 });
 
 test('the ranking and its export cover all shops while one is selected', async ({ page }) => {
-  await page.getByTestId('ranked-shop').getByRole('button', { name: 'Mare' }).click();
+  await page.getByTestId('ranked-shop').filter({ hasText: 'Mare' }).click();
   await expect(page.getByTestId('tile-revenue')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();

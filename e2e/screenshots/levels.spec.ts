@@ -13,8 +13,10 @@ for (const login of ['owner', 'stress'] as const) {
     await expect(page.getByRole('radio')).toHaveCount(0);
     await captureScreen(`levels-group-movers-${login}`, { fullContent: false });
 
-    await movers.getByTestId(/^bar-/).first().click();
-    await expect(movers).not.toBeInViewport({ ratio: 0.5 });
+    const bar = movers.getByTestId(/^bar-/).first();
+    const barId = (await bar.getAttribute('data-testid')) ?? '';
+    await bar.click();
+    await expect(page.getByTestId(barId.replace('bar-', 'row-'))).toBeInViewport({ ratio: 1 });
     await captureScreen(`levels-revealed-${login}`, { fullContent: false });
   });
 }

@@ -15,7 +15,6 @@ export const shops = {
   allShops: 'All shops',
   likeForLike: 'Like for like',
   noLikeForLike: 'No shop sold in both periods',
-  rank: 'Rank {{rank}}',
   share: '{{percent}} of total',
   notReported: 'No data today',
   notLikeForLike: 'Not like for like',
@@ -23,5 +22,6 @@ export const shops = {
   revenueShare: 'Revenue share %',
   marginShare: 'Margin share %',
   sameHourChange: 'Revenue change % by {{time}}',
-  footnote: 'Like for like counts only the shops with sales in both periods. Amounts exclude VAT.',
+  footnote:
+    'Tap a shop to see its figures. Like for like counts only the shops with sales in both periods. Amounts exclude VAT.',
 };

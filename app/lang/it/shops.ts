@@ -15,7 +15,6 @@ export const shops = {
   allShops: 'Tutti i negozi',
   likeForLike: 'A parità di rete',
   noLikeForLike: 'Nessun negozio con vendite in entrambi i periodi',
-  rank: 'Posizione {{rank}}',
   share: '{{percent}} del totale',
   notReported: 'Nessun dato oggi',
   notLikeForLike: 'Fuori parità di rete',
@@ -23,5 +22,6 @@ export const shops = {
   revenueShare: 'Quota ricavi %',
   marginShare: 'Quota margine %',
   sameHourChange: 'Ricavi variazione % alle {{time}}',
-  footnote: 'A parità di rete contano solo i negozi con vendite in entrambi i periodi. Importi al netto di IVA.',
+  footnote:
+    'Tocca un negozio per vederne i dati. A parità di rete contano solo i negozi con vendite in entrambi i periodi. Importi al netto di IVA.',
 };

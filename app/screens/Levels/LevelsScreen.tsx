@@ -27,9 +27,15 @@ export function LevelsScreen({ route }: BottomTabScreenProps<MainTabParams, 'Lev
   const model = useMemo(() => data && buildLevelsTable(data, t), [data, t]);
   const table = useTable(model);
 
+  // The rows show the change of the sorted column, and a revealed row has to explain its margin.
+  function revealMargin(rowKey: string) {
+    if (table?.sort.columnId !== 'margin') table?.setSort({ columnId: 'margin', isDescending: true });
+    table?.revealRow(rowKey);
+  }
+
   // A cached result may lack the requested row, which then arrives with the refreshed one.
   const revealRequestedRow = useEffectEvent((rowKey: string) => {
-    table?.revealRow(rowKey);
+    revealMargin(rowKey);
     setView({ period, levels });
   });
   useEffect(() => {
@@ -67,10 +73,10 @@ export function LevelsScreen({ route }: BottomTabScreenProps<MainTabParams, 'Lev
       footnote={t('levels.footnote')}
       exportSource={data && model && { tables: [model], period: data.period }}
     >
-      {data && table && (
+      {data && (
         <>
           <IncompleteDayNotice data={data} />
-          <MoversCard key={`${data.level1}-${data.level2}`} data={data} onPressRow={table.revealRow} />
+          <MoversCard key={`${data.level1}-${data.level2}`} data={data} onPressRow={revealMargin} />
         </>
       )}
     </StatScreen>

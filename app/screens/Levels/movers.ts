@@ -25,7 +25,7 @@ export function listMovers(data: Schemas['LevelsResponse'], level: Level, t: TFu
     if (level === data.level1) return [{ rowKey: getRowKey(row), label: name, difference: row.margin_difference }];
     return row.children.map((child) => ({
       rowKey: getRowKey(row, child),
-      label: `${getRowName(child, t)} · ${name}`,
+      label: `${getRowName(child, t)}\u00A0· ${name}`,
       difference: child.margin_difference,
     }));
   });

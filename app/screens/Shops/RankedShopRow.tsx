@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ShareRow } from '@/components/ShareRow';
+import { DeltaBadge } from '@/components/DeltaBadge';
+import { ShareBar } from '@/components/ShareBar';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { radius } from '@/config/layout';
 import { createThemedStyles } from '@/config/theme';
 import { useFormat } from '@/format/FormatContext';
@@ -24,6 +26,7 @@ export function RankedShopRow({ entry, measure, hasPreviousValue, onPress }: Pro
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const Container = onPress ? Touchable : View;
 
   const notes = [
     sharePercent !== null && t('shops.share', { percent: format.formatPercent(sharePercent) }),
@@ -33,40 +36,43 @@ export function RankedShopRow({ entry, measure, hasPreviousValue, onPress }: Pro
   ].filter(Boolean);
 
   return (
-    <View style={styles.row} testID="ranked-shop">
+    <Container accessible style={styles.row} testID="ranked-shop" {...(onPress && { onPress })}>
       <View style={[styles.rank, rank === 1 && styles.firstRank]}>
-        <Text
-          variant="caption"
-          weight="bold"
-          color={rank === 1 ? 'onPrimary' : 'text'}
-          aria-label={rank === null ? undefined : t('shops.rank', { rank })}
-        >
+        <Text variant="caption" weight="bold" color={rank === 1 ? 'onPrimary' : 'text'}>
           {rank ?? NO_VALUE}
         </Text>
       </View>
-      <View style={styles.figures}>
-        <ShareRow
-          label={shop.name}
-          caption={notes.join(' · ') || undefined}
-          value={formatMeasure(format, measure, value)}
-          delta={delta}
-          deltaKind={MEASURES[measure].deltaKind}
-          sharePercent={measure === 'margin_percent' ? value : sharePercent}
-          onPress={onPress}
-        />
+      <View style={styles.details}>
+        <View style={styles.line}>
+          <Text weight="medium" style={styles.name}>
+            {shop.name}
+          </Text>
+          <Text weight="bold" style={styles.figure}>
+            {formatMeasure(format, measure, value)}
+          </Text>
+        </View>
+        <ShareBar percent={measure === 'margin_percent' ? value : sharePercent} />
+        <View style={styles.line}>
+          <Text variant="caption" color="secondaryText" style={styles.name}>
+            {notes.join(' · ')}
+          </Text>
+          <View style={styles.figure}>
+            <DeltaBadge value={delta} kind={MEASURES[measure].deltaKind} />
+          </View>
+        </View>
       </View>
-    </View>
+    </Container>
   );
 }
 
 const RANK_SIZE = 26;
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, paddingVertical: 12 },
   rank: {
     minWidth: RANK_SIZE,
     minHeight: RANK_SIZE,
-    marginTop: 14,
+    marginTop: -2,
     paddingHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
@@ -74,5 +80,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   firstRank: { backgroundColor: colors.primaryFill },
-  figures: { flex: 1 },
+  details: { flex: 1, gap: 7 },
+  // A long text takes the whole line, and its figure moves below it.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },
+  name: { flexShrink: 1 },
+  figure: { marginLeft: 'auto' },
 }));
