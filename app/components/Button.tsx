@@ -9,6 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const LABEL_COLORS = {
   primary: 'onPrimary',
+  outlined: 'primary',
   secondary: 'text',
   destructive: 'negative',
   link: 'primary',
@@ -49,6 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.primaryFill },
   secondary: { backgroundColor: colors.card },
   destructive: { backgroundColor: colors.negativeFill },
+  outlined: { borderWidth: 1, borderColor: colors.primary },
   link: {},
   label: { flexShrink: 1 },
 }));

@@ -29,9 +29,8 @@ test('States without a response', async ({ page, t, company, signIn, captureScre
   await expect(page.getByText(t('states.refusedTitle'))).toBeVisible();
   await captureScreen('state-refused');
 
-  await page.unrouteAll();
   await company.setLicence(YESTERDAY);
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await page.reload();
   await expect(page.getByRole('heading', { name: t('errors.LICENCE_EXPIRED') })).toBeVisible();
   await captureScreen('state-licence');
 });

@@ -38,8 +38,8 @@ export function ShopsSection({ shops }: { shops: Shop[] }): ReactElement {
     <>
       {activeShops.length > 0 ? (
         <>
+          <Button variant="outlined" icon="store-plus" {...addAction} />
           <ListCard>{activeShops.map(renderShop)}</ListCard>
-          <Button icon="store-plus" {...addAction} />
         </>
       ) : (
         <MessageState

@@ -28,6 +28,12 @@ export function UsersSection({ users, shops }: Props): ReactElement {
 
   return (
     <>
+      <Button
+        variant="outlined"
+        icon="account-plus"
+        label={t('admin.users.invite')}
+        onPress={() => setIsInviting(true)}
+      />
       <ListCard>
         {users.map((user) => {
           const status = getUserStatus(user);
@@ -47,7 +53,6 @@ export function UsersSection({ users, shops }: Props): ReactElement {
           );
         })}
       </ListCard>
-      <Button icon="account-plus" label={t('admin.users.invite')} onPress={() => setIsInviting(true)} />
       {isInviting && <InviteSheet shops={shops} onClose={() => setIsInviting(false)} />}
       {selectedUser && <UserSheet user={selectedUser} shops={shops} onClose={() => setSelectedUser(undefined)} />}
     </>
