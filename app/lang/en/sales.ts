@@ -19,6 +19,11 @@ export const sales = {
     day: 'Sales by day',
     month: 'Sales by month',
   },
+  chartTitles: {
+    hour: 'By hour',
+    day: 'By day',
+    month: 'By month',
+  },
   chartSummary: '{{title}} for {{dates}}: {{total}} in total. The table below lists every bar.',
   footnote: 'An invoice with a fiscal receipt counts as a receipt. Amounts exclude VAT.',
 };

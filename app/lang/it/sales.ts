@@ -19,6 +19,11 @@ export const sales = {
     day: 'Vendite per giorno',
     month: 'Vendite per mese',
   },
+  chartTitles: {
+    hour: 'Per ora',
+    day: 'Per giorno',
+    month: 'Per mese',
+  },
   chartSummary: '{{title}}, {{dates}}: {{total}} in totale. La tabella sotto elenca tutte le barre.',
   footnote: 'Una fattura con scontrino fiscale conta come scontrino. Importi al netto di IVA.',
 };

@@ -16,7 +16,6 @@ import { DeskSheet } from './DeskSheet';
 import { DeskSummary } from './DeskSummary';
 import { HeatMapCard } from './HeatMapCard';
 import { buildHeatMapModel, buildHeatMapTable } from './heatMapModel';
-import { TimeSlotChart } from './TimeSlotChart';
 import { buildTimeSlotTable, type SlotMeasure } from './timeSlots';
 import { TimeSlotSection } from './TimeSlotSection';
 
@@ -38,7 +37,7 @@ export function CashDesksScreen(): ReactElement {
     const heatMap = buildHeatMapModel(data, format);
     const exportedTables = [desks, timeSlots, buildOperatorTable(data, t)];
     if (heatMap) exportedTables.push(buildHeatMapTable(heatMap, t, format));
-    return { desks, timeSlots, heatMap, exportedTables };
+    return { desks, heatMap, exportedTables };
   }, [data, format, isGroupedByShop, measure, t]);
   const table = useTable(models?.desks);
 
@@ -59,14 +58,13 @@ export function CashDesksScreen(): ReactElement {
         skeleton={['tiles', 'chart', 'rows']}
         emptyState={data?.desks.length === 0 && emptyState}
         table={table}
-        footer={models && <TimeSlotSection model={models.timeSlots} />}
         footnote={t('cashDesks.footnote')}
         exportSource={data && models && { tables: models.exportedTables, period: data.period }}
       >
         {data && models && (
           <Fragment key={chartKey}>
             <DeskSummary data={data} />
-            {data.time_slots.length > 0 && <TimeSlotChart data={data} measure={measure} onChangeMeasure={setMeasure} />}
+            <TimeSlotSection data={data} measure={measure} onChangeMeasure={setMeasure} />
             {models.heatMap && <HeatMapCard model={models.heatMap} />}
             <SectionHeader title={models.desks.title} />
           </Fragment>

@@ -6,11 +6,9 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { TableList } from '@/components/table/TableList';
 import { useTable } from '@/components/table/useTable';
 import { spacing } from '@/config/layout';
-import { useFormat } from '@/format/FormatContext';
 import { buildOperatorTable } from './buildDeskTables';
 import { DeskSummary } from './DeskSummary';
-import { TimeSlotChart } from './TimeSlotChart';
-import { buildTimeSlotTable, type SlotMeasure } from './timeSlots';
+import type { SlotMeasure } from './timeSlots';
 import { TimeSlotSection } from './TimeSlotSection';
 
 /** One desk's figures, hours and operators. `children` precede them. */
@@ -19,17 +17,15 @@ export function DeskDetail({
   children,
 }: PropsWithChildren<{ data: Schemas['CashDesksResponse'] }>): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const [measure, setMeasure] = useState<SlotMeasure>('receipt_count');
   const operatorModel = useMemo(() => buildOperatorTable(data, t), [data, t]);
-  const timeSlotModel = useMemo(() => buildTimeSlotTable(data, measure, t, format), [data, format, measure, t]);
   const table = useTable(operatorModel);
 
   return (
-    <TableList table={table} footer={<TimeSlotSection model={timeSlotModel} />} contentContainerStyle={styles.content}>
+    <TableList table={table} contentContainerStyle={styles.content}>
       {children}
       <DeskSummary data={data} />
-      {data.time_slots.length > 0 && <TimeSlotChart data={data} measure={measure} onChangeMeasure={setMeasure} />}
+      <TimeSlotSection data={data} measure={measure} onChangeMeasure={setMeasure} />
       <SectionHeader title={operatorModel.title} />
     </TableList>
   );

@@ -11,7 +11,7 @@ import { useTheme } from '@/config/theme';
 import { useFormat } from '@/format/FormatContext';
 import { formatReceiptCount } from './deskFigures';
 import { calculateCellFrame, HeatMapGrid, HOUR_AXIS_HEIGHT, ROW_HEIGHT, WEEKDAY_LABEL_WIDTH } from './HeatMapGrid';
-import type { HeatMapCell, HeatMapModel, HeatMapRow } from './heatMapModel';
+import { formatAverage, type HeatMapCell, type HeatMapModel, type HeatMapRow } from './heatMapModel';
 import { HeatMapScale } from './HeatMapScale';
 
 /** Three lines at the default font scale, and the gap to the cell. */
@@ -50,19 +50,17 @@ export function HeatMapCard({ model }: { model: HeatMapModel }): ReactElement {
   const selectedCell = selectedRow?.cells[columnIndex];
   const frame = calculateCellFrame(rowIndex, columnIndex, columnWidth);
 
-  const formatAverage = (cell: HeatMapCell) => format.formatNumber(cell.average, { decimals: 1 });
-
   function describeCell({ dayCount }: HeatMapRow, cell: HeatMapCell): string[] {
     if (cell.receiptCount === null) return [t('cashDesks.heatMap.pending')];
     return [
-      t('cashDesks.heatMap.average', { value: formatAverage(cell) }),
+      t('cashDesks.heatMap.average', { value: formatAverage(cell.average, format) }),
       t('cashDesks.heatMap.total', { count: dayCount, receipts: formatReceiptCount(cell.receiptCount, t, format) }),
     ];
   }
 
   function describePeak({ label, cells }: HeatMapRow): string {
     const peak = cells.reduce((best, cell) => (Number(cell.average) > Number(best.average) ? cell : best));
-    return `${label} ${format.formatHour(peak.hour)}, ${formatAverage(peak)}`;
+    return `${label} ${format.formatHour(peak.hour)}, ${formatAverage(peak.average, format)}`;
   }
 
   const summary = t('cashDesks.heatMap.summary', { peaks: rows.map(describePeak).join('; ') });

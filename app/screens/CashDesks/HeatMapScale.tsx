@@ -4,16 +4,17 @@ import { Text } from '@/components/Text';
 import { createThemedStyles } from '@/config/theme';
 import { useFormat } from '@/format/FormatContext';
 import { calculateOpacity } from './HeatMapGrid';
+import { formatAverage } from './heatMapModel';
 
 const INTENSITIES = [0, 0.25, 0.5, 0.75, 1];
 
 export function HeatMapScale({ maximum }: { maximum: string }): ReactElement {
   const styles = useStyles();
-  const { formatNumber } = useFormat();
+  const format = useFormat();
   return (
-    <View aria-hidden style={styles.scale} testID="heat-map-scale">
+    <View aria-hidden style={styles.scale}>
       <Text variant="caption" color="secondaryText">
-        {formatNumber(0)}
+        {format.formatNumber(0)}
       </Text>
       <View style={styles.swatches}>
         {INTENSITIES.map((intensity) => (
@@ -21,7 +22,7 @@ export function HeatMapScale({ maximum }: { maximum: string }): ReactElement {
         ))}
       </View>
       <Text variant="caption" color="secondaryText">
-        {formatNumber(maximum, { decimals: 1 })}
+        {formatAverage(maximum, format)}
       </Text>
     </View>
   );

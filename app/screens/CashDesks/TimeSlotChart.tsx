@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DecimalValue, Schemas } from '@/api/types';
@@ -13,13 +13,14 @@ import { useFormat } from '@/format/FormatContext';
 import { formatReceiptCount } from './deskFigures';
 import { getSlotCell, SLOT_MEASURES, type SlotMeasure } from './timeSlots';
 
-interface Props {
+interface Props extends PropsWithChildren {
   data: Schemas['CashDesksResponse'];
   measure: SlotMeasure;
   onChangeMeasure(measure: SlotMeasure): void;
 }
 
-export function TimeSlotChart({ data, measure, onChangeMeasure }: Props): ReactElement {
+/** Hourly receipts or their value beside last year's, and the peak. `children` follow them inside the card. */
+export function TimeSlotChart({ data, measure, onChangeMeasure, children }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -84,6 +85,7 @@ export function TimeSlotChart({ data, measure, onChangeMeasure }: Props): ReactE
           </Text>
         </View>
       )}
+      {children}
     </ChartCard>
   );
 }
@@ -95,9 +97,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     columnGap: 6,
     marginTop: 8,
-    paddingTop: 12,
+    paddingVertical: 12,
     borderTopWidth: 1,
-    borderTopColor: colors.divider,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
   },
   peakTitle: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,15 +1,43 @@
-import type { ReactElement } from 'react';
-import { SectionHeader } from '@/components/SectionHeader';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/Button';
 import { DataTable } from '@/components/table/DataTable';
-import type { TableModel } from '@/components/table/model';
+import { spacing } from '@/config/layout';
+import { useFormat } from '@/format/FormatContext';
+import { TimeSlotChart } from './TimeSlotChart';
+import { buildTimeSlotTable, type SlotMeasure } from './timeSlots';
 
-/** The figures of the time-slot chart. A period with invoices only has no time slots. */
-export function TimeSlotSection({ model }: { model: TableModel }): ReactElement | null {
+interface Props {
+  data: Schemas['CashDesksResponse'];
+  measure: SlotMeasure;
+  onChangeMeasure(measure: SlotMeasure): void;
+}
+
+/** The time-slot chart, and its table on request. A period with invoices only has no time slots. */
+export function TimeSlotSection({ data, measure, onChangeMeasure }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isTableVisible, setIsTableVisible] = useState(false);
+  const model = useMemo(() => buildTimeSlotTable(data, measure, t, format), [data, format, measure, t]);
   if (model.rows.length === 0) return null;
   return (
     <>
-      <SectionHeader title={model.title} />
-      <DataTable model={model} />
+      <TimeSlotChart data={data} measure={measure} onChangeMeasure={onChangeMeasure}>
+        <Button
+          variant="link"
+          icon={isTableVisible ? 'chevron-up' : 'chevron-down'}
+          label={t(isTableVisible ? 'cashDesks.timeSlots.hideTable' : 'cashDesks.timeSlots.showTable')}
+          onPress={() => setIsTableVisible(!isTableVisible)}
+          style={styles.toggle}
+        />
+      </TimeSlotChart>
+      {isTableVisible && <DataTable model={model} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { marginBottom: -spacing.card },
+});

@@ -3,6 +3,7 @@ import type { Schemas } from '@/api/types';
 import { LABEL_COLUMN_ID, type TableModel } from '@/components/table/model';
 import { countDays, ISO_DATE, parseDate } from '@/format/calendar';
 import { capitalize, type DateFormat } from '@/format/dates';
+import { roundDecimal, type NumberFormat } from '@/format/numbers';
 
 const DAYS_PER_WEEK = 7;
 
@@ -23,6 +24,11 @@ export interface HeatMapModel {
   hours: number[];
   rows: HeatMapRow[];
   maximum: string;
+}
+
+/** One decimal at most. */
+export function formatAverage(average: string | null, format: NumberFormat): string {
+  return format.formatQuantity(average === null ? null : roundDecimal(average, 1));
 }
 
 /** Returns undefined when the period has no heat map. */

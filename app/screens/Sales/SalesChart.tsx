@@ -12,7 +12,6 @@ export function SalesChart({ data }: { data: Schemas['SalesResponse'] }): ReactE
   const { t } = useTranslation();
   const format = useFormat();
   const { formatCurrency } = format;
-  const title = t(`sales.bucketTitles.${data.granularity}`);
   const labels = labelBuckets(data.buckets, data.granularity, format);
   const bucketValues = data.buckets.map((bucket) => getBucketValues(data, bucket));
   const series = DOC_TYPES.map((docType) => ({
@@ -27,20 +26,20 @@ export function SalesChart({ data }: { data: Schemas['SalesResponse'] }): ReactE
       title: `${labels[index]?.long} · ${formatCurrency(total)}`,
       lines: [
         ...series.map(({ label, values }) => `${label} ${formatCurrency(values[index] ?? null)}`),
-        `${t('common.lastYear')} ${formatCurrency(previous)} · ${format.formatDelta(delta)}`,
+        `${t('common.versus', { value: formatCurrency(previous) })} · ${format.formatDelta(delta)}`,
       ],
     };
   }
 
   return (
     <ChartCard
-      title={title}
+      title={t(`sales.chartTitles.${data.granularity}`)}
       labels={labels.map(({ short }) => short)}
       series={series}
       isStacked
       height={230}
       summary={t('sales.chartSummary', {
-        title,
+        title: t(`sales.bucketTitles.${data.granularity}`),
         dates: format.formatRange(data.period),
         total: formatCurrency(data.totals.revenue),
       })}

@@ -53,9 +53,8 @@ export function buildSplitTable({ rows }: Schemas['SalesResponse'], t: TFunction
   };
 }
 
-/** One line for each bar of the chart. The file adds last year's total. */
+/** One line for each bar of the chart. */
 export function buildSalesBucketTable(data: Schemas['SalesResponse'], t: TFunction, format: DateFormat): TableModel {
-  const total: TableColumn = { id: 'total', title: t('common.total'), kind: 'amount' };
   return {
     id: `sales-by-${data.granularity}`,
     title: t(`sales.bucketTitles.${data.granularity}`),
@@ -64,8 +63,7 @@ export function buildSalesBucketTable(data: Schemas['SalesResponse'], t: TFuncti
     defaultSort: { columnId: LABEL_COLUMN_ID, isDescending: false },
     columns: [
       ...DOC_TYPES.map((id): TableColumn => ({ id, title: t(`sales.docTypes.${id}`), kind: 'amount' })),
-      { ...total, emphasis: 'strong', usage: 'display' },
-      { ...total, hasComparison: true, usage: 'export' },
+      { id: 'total', title: t('common.total'), kind: 'amount', emphasis: 'strong', hasComparison: true },
     ],
     rows: labelBuckets(data.buckets, data.granularity, format).map(({ bucket, long, iso }) => {
       const values = getBucketValues(data, bucket);
