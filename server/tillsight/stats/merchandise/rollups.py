@@ -11,14 +11,11 @@ from tillsight.database import db
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.sources import FLYER_SALES, GUARANTEES
 from tillsight.stats.periods import get_whole_month
-from tillsight.stats.rollups.rebuild import rebuild_rollup
+from tillsight.stats.rollups.rebuild import ALL_SHOPS, rebuild_rollup
 from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
 
 TOUCHED_SHOPS = "company_id = :company_id AND pos_id = ANY(:pos_ids)"
 TOUCHED_DAYS = f"{TOUCHED_SHOPS} AND date BETWEEN :month AND :month_end"
-COMPANY_SHOPS = (
-    "company_id = :company_id AND pos_id = ANY(ARRAY(SELECT id FROM points_of_sale WHERE company_id = :company_id))"
-)
 STOCK_SUMS = "sum(stock_value), sum(stock_qty), sum(avg_stock_value), sum(purchased_value), sum(sold_value)"
 
 DELETE_NAMES = f"DELETE FROM merchandise_names WHERE {TOUCHED_SHOPS} AND month = :month AND dataset = :dataset"
@@ -58,7 +55,7 @@ STOCK_STATEMENTS = [
     INSERT INTO stock_sums (company_id, pos_id, dimension, month, code,
                             stock_value, stock_qty, avg_stock_value, purchased_value, sold_value)
     SELECT :company_id, :whole_company_id, dimension, :month, code, {STOCK_SUMS}
-    FROM stock_sums WHERE {COMPANY_SHOPS} AND dimension = ANY(:dimensions) AND month = :month
+    FROM stock_sums WHERE company_id = :company_id AND {ALL_SHOPS} AND dimension = ANY(:dimensions) AND month = :month
     GROUP BY dimension, code
     """,
 ]
