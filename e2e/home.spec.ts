@@ -92,3 +92,15 @@ test('tapping a bar of Profitability shows its tooltip', async ({ page, company,
 
   await expect(page.getByTestId('chart-tooltip')).toHaveText('10:00 – 11:00 · €1,000Last year €800 · +25.0 %');
 });
+
+test('before the first sync of the day, Home shows no figure instead of a total loss', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await company.uploadFeed({ sale_docs: [buildReceipt(YESTERDAY, 900), buildReceipt(SAME_WEEKDAY_LAST_YEAR, 800)] });
+
+  await signIn(company.admin);
+
+  await expect(page.getByTestId('today-card')).toContainText('vs whole day—');
+});

@@ -1,6 +1,7 @@
 import { createMockServer, replyWithError } from '@testing/mockServer';
 import { createTestDevice } from '@testing/testDevice';
 import { ApiClient } from './client';
+import { toApiError } from './errors';
 
 const UNAUTHORIZED = replyWithError(401, 'UNAUTHORIZED');
 
@@ -64,4 +65,11 @@ test('requests time out after 20 seconds', async () => {
   await client.authenticated.get('/me');
 
   expect(server.listRequests('/me')[0].timeout).toBe(20_000);
+});
+
+test('a captive portal’s page counts as a network failure', async () => {
+  const { client, server } = await createClient();
+  server.on('/me', { contentType: 'text/html', body: '<html>' });
+
+  await expect(client.authenticated.get('/me').catch(toApiError)).resolves.toEqual({ code: 'NETWORK' });
 });

@@ -1,9 +1,9 @@
-import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { Tokens, TokenStorage } from '@/device/types';
 import { toApiError, type ApiError } from './errors';
 import type { Schemas } from './types';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -13,6 +13,16 @@ declare module 'axios' {
 
 function authorize(token: string): AxiosRequestConfig {
   return { headers: { Authorization: `Bearer ${token}` } };
+}
+
+function createInstance(apiUrl: string): AxiosInstance {
+  const instance = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  // A captive portal answers 200 with a page of its own, which means that the API was not reached.
+  instance.interceptors.response.use((response) => {
+    if (response.status === 204 || String(response.headers['content-type']).includes('json')) return response;
+    throw new AxiosError('The response is not JSON.', AxiosError.ERR_NETWORK, response.config);
+  });
+  return instance;
 }
 
 /** Sends requests with the session's access token, and renews that token once when it is refused. */
@@ -28,8 +38,8 @@ export class ApiClient {
     private readonly tokenStorage: TokenStorage,
     private readonly onSessionRevoked: (error: ApiError) => void
   ) {
-    this.anonymous = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
-    this.authenticated = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+    this.anonymous = createInstance(apiUrl);
+    this.authenticated = createInstance(apiUrl);
     this.authenticated.interceptors.request.use(async (config) => {
       const accessToken = await this.getAccessToken();
       if (accessToken) config.headers.Authorization = `Bearer ${accessToken}`;

@@ -46,8 +46,6 @@ const statisticsApi = api.injectEndpoints({
             params,
             transformResponse: keepSuccessAsText,
           });
-          // A captive portal answers 200 with a page of its own.
-          if (!String(response.headers['content-type']).includes('json')) return { error: { code: 'NETWORK' } };
           if (isStillAuthorized()) {
             dispatch(resultCached({ key, json: response.data, fetchedAt: device.getNow().getTime() }));
           }

@@ -60,7 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   active: { backgroundColor: colors.primaryFill },
-  compact: { paddingHorizontal: 6 },
+  compact: { paddingHorizontal: 4 },
   label: { flexShrink: 1 },
   trailingIcon: { marginLeft: -2, marginRight: -4 },
 }));

@@ -2,14 +2,14 @@ import { removeAccents } from '@/format/search';
 import type { DateRange } from '@/format/periods';
 
 export const CSV_EXTENSION = '.csv';
-const MAX_SHOP_NAME_LENGTH = 40;
+const MAX_SLUG_LENGTH = 40;
 
 function toSlug(text: string): string {
   const words =
     removeAccents(text)
       .toLowerCase()
       .match(/[a-z0-9]+/g) ?? [];
-  return words.join('-').slice(0, MAX_SHOP_NAME_LENGTH);
+  return words.join('-').slice(0, MAX_SLUG_LENGTH);
 }
 
 /** `screen_pos_from_to`, without the extension. `shop` is undefined for the company total. */

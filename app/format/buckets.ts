@@ -39,3 +39,13 @@ export function labelBuckets<Bucket extends { date: string; hour: number | null 
 export function isHourPending(hour: number | null, revenue: string, cutoffHour: number | undefined): boolean {
   return hour !== null && cutoffHour !== undefined && hour >= cutoffHour && Number(revenue) === 0;
 }
+
+interface SyncState {
+  coverage: Schemas['Coverage'] | null;
+  intraday_comparison: { cutoff_hour: number } | null;
+}
+
+/** The first hour of today that is not completely synced: 0 before the day's first sync, undefined for a past period. */
+export function getCutoffHour({ coverage, intraday_comparison }: SyncState): number | undefined {
+  return intraday_comparison?.cutoff_hour ?? (coverage ? 0 : undefined);
+}

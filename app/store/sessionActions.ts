@@ -19,6 +19,6 @@ export const signOut =
     if (!getState().session.profile) return;
     dispatch(signedOut(reason));
     dispatch(resultsCleared());
-    await Promise.all([client.endSession(), device.sharing.deleteTemporaryCopies()]);
+    await Promise.allSettled([client.endSession(), device.sharing.deleteTemporaryCopies()]);
     dispatch(api.util.resetApiState());
   };

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import axios, { AxiosError, AxiosHeaders, type InternalAxiosRequestConfig } from 'axios';
 
-export type Reply = { status?: number; body?: unknown } | 'network' | 'timeout';
+export type Reply = { status?: number; body?: unknown; contentType?: string } | 'network' | 'timeout';
 type Handler = (request: InternalAxiosRequestConfig) => Reply | Promise<Reply>;
 
 /** Reads a recorded response of the fake API, such as `stats-sales` or `auth-login.post`. */
@@ -42,8 +42,8 @@ export function createMockServer() {
     if (reply === 'network') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (reply === 'timeout') throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config);
 
-    const { status = 200, body = null } = reply;
-    const headers = new AxiosHeaders({ 'content-type': 'application/json' });
+    const { status = 200, body = null, contentType = 'application/json' } = reply;
+    const headers = new AxiosHeaders({ 'content-type': contentType });
     const response = { status, statusText: '', headers, config, data: JSON.stringify(body) };
     if (status >= 400) throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     return response;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getEndDate, YESTERDAY, type PeriodMode, type PeriodSelection } from '@/format/periods';
 import { useToday } from '@/store/hooks';
-import { Pill } from '../Pill';
 import { PillTabs } from '../PillTabs';
 import { PeriodStepper, type PeriodStepperProps } from './PeriodStepper';
 import { RangeSheet } from './RangeSheet';
@@ -39,23 +38,15 @@ export function PeriodPicker({ presets = DEFAULT_PRESETS, hasFreeRange = true, .
   const endDate = getEndDate(selection, useToday());
   const [isRangeOpen, setIsRangeOpen] = useState(false);
   const activePreset = presets.find((name) => matchesPreset(selection, PERIOD_PRESETS[name]));
+  const presetOptions = presets.map((name) => ({ value: name, label: t(`period.presets.${name}`) }));
+  const rangeOption = { value: 'range', label: t('period.chooseRange'), icon: 'calendar-range' } as const;
 
   return (
     <View>
-      <PillTabs
-        options={presets.map((name) => ({ value: name, label: t(`period.presets.${name}`) }))}
-        value={activePreset}
-        onChange={(name) => onChange(PERIOD_PRESETS[name])}
-        trailingPill={
-          hasFreeRange && (
-            <Pill
-              icon="calendar-range"
-              aria-label={t('period.chooseRange')}
-              isActive={activePreset === undefined}
-              onPress={() => setIsRangeOpen(true)}
-            />
-          )
-        }
+      <PillTabs<PresetName | 'range'>
+        options={hasFreeRange ? [...presetOptions, rangeOption] : presetOptions}
+        value={activePreset ?? 'range'}
+        onChange={(name) => (name === 'range' ? setIsRangeOpen(true) : onChange(PERIOD_PRESETS[name]))}
       />
       <PeriodStepper {...stepper} />
       {isRangeOpen && (

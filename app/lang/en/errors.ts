@@ -12,7 +12,7 @@ export const errors = {
   USER_DISABLED: 'Your account is disabled. Contact your administrator.',
   INVALID_CREDENTIALS: 'Wrong e-mail or password',
   WRONG_PASSWORD: 'This is not your current password',
-  INVALID_CODE: 'This code is wrong, used or expired',
+  INVALID_CODE: 'This code is wrong, used or expired. If you already chose a password, sign in with it.',
   EMAIL_TAKEN: 'This address already has an account',
   LAST_ADMIN: 'The company needs at least one active admin',
   POS_CODE_TAKEN: 'Another shop already has this code',

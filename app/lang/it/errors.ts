@@ -12,7 +12,7 @@ export const errors = {
   USER_DISABLED: 'Il tuo account è disattivato. Contatta l’amministratore.',
   INVALID_CREDENTIALS: 'E-mail o password errata',
   WRONG_PASSWORD: 'Questa non è la tua password attuale',
-  INVALID_CODE: 'Il codice è errato, già usato o scaduto',
+  INVALID_CODE: 'Il codice è errato, già usato o scaduto. Se hai già scelto una password, usala per accedere.',
   EMAIL_TAKEN: 'Questo indirizzo ha già un account',
   LAST_ADMIN: 'L’azienda deve avere almeno un amministratore attivo',
   POS_CODE_TAKEN: 'Un altro negozio ha già questo codice',

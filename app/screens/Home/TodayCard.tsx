@@ -25,10 +25,13 @@ export function TodayCard({ data, onPress }: Props): ReactElement {
   const { cardWidth } = usePageMetrics();
   const { today, intraday_comparison: intraday } = data;
 
+  // Before the day's first sync today's figures are missing, not zero.
+  const current = intraday ? today.current : { revenue: null, margin: null, margin_percent: null };
+
   const figures = [
-    { label: t('measures.margin'), value: formatCurrency(today.current.margin) },
-    { label: t('measures.margin_percent'), value: formatPercent(today.current.margin_percent) },
-    { label: t('home.versusWholeDay'), value: formatDelta(today.revenue_delta_percent) },
+    { label: t('measures.margin'), value: formatCurrency(current.margin) },
+    { label: t('measures.margin_percent'), value: formatPercent(current.margin_percent) },
+    { label: t('home.versusWholeDay'), value: formatDelta(intraday && today.revenue_delta_percent) },
   ];
 
   return (
@@ -45,7 +48,7 @@ export function TodayCard({ data, onPress }: Props): ReactElement {
         </View>
         <View style={styles.figureLine}>
           <FittedText variant="largeFigure" color="onPrimary" maxWidth={cardWidth}>
-            {formatCurrency(today.current.revenue)}
+            {formatCurrency(current.revenue)}
           </FittedText>
           {intraday && (
             <View style={styles.sameHour}>

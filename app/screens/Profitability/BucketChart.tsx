@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { buildYearSeries } from '@/components/charts/buildYearSeries';
 import { ChartCard } from '@/components/charts/ChartCard';
-import type { ChartSeries } from '@/components/charts/geometry';
 import { MeasureSelect } from '@/components/charts/MeasureSelect';
 import { labelBuckets } from '@/format/buckets';
 import { useFormat } from '@/format/FormatContext';
@@ -22,16 +22,7 @@ export function BucketChart({ data, measure, onChangeMeasure }: Props): ReactEle
   const cells = data.buckets.map((bucket) => getBucketCell(data, bucket, measure));
   const totals = getComparisonCell(data.totals, measure);
 
-  const current: ChartSeries = {
-    label: format.formatDate(data.period.to, 'year'),
-    color: 'primary',
-    values: cells.map((cell) => cell.value),
-  };
-  const previous: ChartSeries = {
-    label: t('common.lastYear'),
-    color: 'previousSeries',
-    values: cells.map((cell) => cell.previous),
-  };
+  const { current, previous } = buildYearSeries(cells, format.formatDate(data.period.to, 'year'), t);
 
   return (
     <ChartCard

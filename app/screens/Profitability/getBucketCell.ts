@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { isHourPending } from '@/format/buckets';
+import { getCutoffHour, isHourPending } from '@/format/buckets';
 import { getComparisonCell, type Measure } from '@/format/measures';
 
 export function getBucketCell(
@@ -8,6 +8,6 @@ export function getBucketCell(
   measure: Measure
 ): ReturnType<typeof getComparisonCell> {
   const cell = getComparisonCell(bucket, measure);
-  const isPending = isHourPending(bucket.hour, bucket.current.revenue, data.intraday_comparison?.cutoff_hour);
+  const isPending = isHourPending(bucket.hour, bucket.current.revenue, getCutoffHour(data));
   return isPending ? { value: null, previous: cell.previous, delta: null } : cell;
 }
