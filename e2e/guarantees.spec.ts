@@ -79,3 +79,17 @@ test('the ranking follows its measure, and keeps one operator code of two shops 
 
   await expect(ranking).toContainText('Bruno2Anna1');
 });
+
+test("tapping an operator's bar scrolls to the operator's row", async ({ page, company, signIn }) => {
+  await company.uploadFeed({
+    guarantees: [1, 2, 3, 4, 5].map((number) =>
+      buildGuarantee(`W${number}`, `${number}`, `Operator ${number}`, number)
+    ),
+  });
+  await signIn(company.admin);
+  await page.getByRole('button', { name: 'Guarantees' }).click();
+
+  await page.getByRole('button', { name: 'Operator 1, €1.00' }).click();
+
+  await expect(page.getByLabel('Operator 1; No. 5 by value')).toBeInViewport();
+});
