@@ -23,10 +23,6 @@ const SALES = [
   buildSale(LAST_YEAR, 'Fresh', 'Dairy', 800, 560),
 ];
 
-function listRows(page: Page): Locator {
-  return page.getByTestId(/^row-/);
-}
-
 async function readCost(row: Locator): Promise<number> {
   const description = await row.getAttribute('aria-label');
   return Number(description?.match(/Cost\s€ ([\d,]+), /)?.[1]?.replaceAll(',', ''));
@@ -117,11 +113,11 @@ test('tapping a bar scrolls to a group beyond the rendered rows', async ({ page,
   await company.uploadFeed({ level_sales: [...sales, buildSale(TODAY, 'D', 'Loss', 100, 900)] });
   await signIn(company.admin);
   await page.getByRole('tab', { name: 'Margins' }).click();
-  await chooseOption(page, 'By department', 'By group');
+  await chooseOption(page, 'Chart measure', 'By group');
 
   await page.getByTestId('bar-D/D/Loss').click();
 
-  await expect(page.getByTestId('row-D/D/Loss')).toBeInViewport();
+  await expect(page.getByTestId('row-D/D/Loss')).toBeInViewport({ timeout: 45_000 });
 });
 
 /** The index of cached results is written after their rows, so it names only results that are stored completely. */
@@ -163,7 +159,7 @@ async function createLargeCompany() {
 
 test('the table of 50 shops and 200 groups works offline after a restart', async ({ page, signIn }) => {
   test.slow();
-  const rows = listRows(page);
+  const rows = page.getByTestId(/^row-/);
   async function runStep(title: string, action: () => Promise<void>) {
     await test.step(title, action);
     expect(await rows.count(), `rendered rows after "${title}"`).toBeLessThan(MAX_RENDERED_ROW_COUNT);

@@ -12,7 +12,7 @@ export const forecast = {
   elapsedDays_other: 'su {{count}} giorni di apertura',
   gap: 'Per pareggiare',
   gapRemaining: 'mancano all’anno prec.',
-  required: 'Servono al giorno',
+  required: 'Serve al giorno',
   remainingDays_one: 'in {{count}} giorno rimasto',
   remainingDays_other: 'in {{count}} giorni rimasti',
   noRemainingDays: 'Nessun giorno rimasto',

@@ -16,7 +16,7 @@ export const levels = {
   unassigned: 'Non assegnato',
   moversTitle: 'Cosa ha mosso il margine',
   otherMovers: 'Altri {{rowCount}}…',
-  todayIncomplete: 'Oggi è incompleto ed è confrontato con un giorno intero dell’anno precedente.',
+  todayIncomplete: 'Oggi è incompleto: il confronto è con un giorno intero.',
   dateIncomplete: 'I dati di {{date}} sono incompleti.',
   footnote: 'Sotto ogni valore c’è l’anno precedente. Importi al netto di IVA.',
 };

@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP },
   cell: { height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 7, borderWidth: 1 },
   elapsed: { backgroundColor: colors.primaryFill, borderColor: colors.primaryFill },
-  remaining: { backgroundColor: colors.background, borderColor: colors.previousSeries },
+  remaining: { backgroundColor: colors.background, borderColor: colors.primary },
   closed: { borderColor: colors.previousSeries, borderStyle: 'dashed' },
   closedText: { textDecorationLine: 'line-through' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 12 },

@@ -7,7 +7,7 @@ import { CoverageNotice } from '@/components/stat/CoverageNotice';
 import { buildEmptyPeriodAction, hasNoSales } from '@/components/stat/emptyStates';
 import { StatScreen } from '@/components/stat/StatScreen';
 import { useFormat } from '@/format/FormatContext';
-import type { PeriodSelection } from '@/format/periods';
+import { selectPreset, type PeriodSelection } from '@/format/periods';
 import { SCREEN_ICONS } from '@/navigation/icons';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppDispatch, useProfile, useToday } from '@/store/hooks';
@@ -47,12 +47,11 @@ export function ShopsScreen({ route, navigation }: RootScreenProps<'Shops'>): Re
   const rankedShops = data ? rankShops(data, ranking, isSameHour) : [];
 
   function openShop(posId: string, endDate: string) {
-    const params = {
-      mode: 'mode' in period ? PROFITABILITY_TABS[period.mode] : undefined,
-      to: period.to && endDate,
-    };
     dispatch(shopSelected(posId));
-    navigation.navigate('Profitability', params);
+    navigation.navigate('Profitability', {
+      mode: 'mode' in period ? PROFITABILITY_TABS[period.mode] : undefined,
+      to: selectPreset('day', endDate, today).to,
+    });
   }
 
   const emptyState = {
