@@ -91,6 +91,7 @@ FILE_FORMS = {
     "sep= line": FileForm(delimiter=";", edit_content=lambda content: f"sep=;\n{content}"),
     "decomposed accents": FileForm(format_text=lambda text: unicodedata.normalize("NFD", text)),
     "no-break spaces": FileForm(format_text=lambda text: text.replace(" ", "\u00a0")),
+    "zero-width characters": FileForm(format_text=lambda text: f"\u200e{text} \u200b"),
     "codes as formulas": FileForm(format_text=lambda text: f'="{text}"' if text.isdigit() else text),
     "decimal commas": FileForm(delimiter=";", format_number=build_number_format("", ",")),
     "quoted decimal commas": FileForm(format_number=build_number_format("", ",")),

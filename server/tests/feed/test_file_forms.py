@@ -110,6 +110,12 @@ def test_three_decimals_between_commas_are_canonical(feed):
     assert get_revenues(feed.company) == [Decimal("1.234")]
 
 
+def test_decimal_comma_written_as_a_formula_settles_a_number_between_commas(feed):
+    feed.import_files({"sale_docs": build_sale("1.234") + 'A,2026-11-19,receipt,1,11,,1,"=""5,5""",0\n'})
+
+    assert get_revenues(feed.company) == [1234, Decimal("5.5")]
+
+
 def test_quoted_number_with_a_comma_and_three_digits_is_ambiguous(feed):
     [error] = feed.import_files({"sale_docs": build_sale('"1,234"')})["errors"]
 

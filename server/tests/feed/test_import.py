@@ -57,6 +57,13 @@ def test_backslash_is_stored_as_text(feed):
     assert get_stored_rows(feed.company, "level_sales")[2]["level1_name"] == "Città\\N"
 
 
+@pytest.mark.parametrize("name", ["Total", "Totale convenienza", "Protezione totale", "#1", "Null"])
+def test_name_that_resembles_a_marker_is_stored(feed, name):
+    feed.import_files({"flyers": FLYERS_HEADER + f"F01,{name},2026-11-02,2026-11-29\n"})
+
+    assert [row["name"] for row in get_stored_rows(feed.company, "flyers")] == [name]
+
+
 def test_absent_optional_columns_give_empty_code_and_no_name(feed):
     feed.import_files({"level_sales": "pos_code,date,level1_code,level1_name,revenue,cost,qty\nA,2026-11-19,1,N,5,3,1"})
 

@@ -57,6 +57,12 @@ def get_only_error(feed, files, **fields):
         ("sale_docs", "revenue", "9" * 5000, "longer than"),
         ("sale_docs", "desk_code", "x" * 101, "longer than 100"),
         ("sale_docs", "desk_code", "8,00123E+12", "spreadsheet has rounded"),
+        ("sale_docs", "desk_code", "Totale", "total row"),
+        ("sale_docs", "operator_code", "NULL", "missing value"),
+        ("level_sales", "level2_code", "\\N", "missing value"),
+        ("level_sales", "level2_code", "#N/D", "error value"),
+        ("level_sales", "level2_name", "#RIF!", "error value"),
+        ("level_sales", "level2_name", "TOTALE REPARTO", "total row"),
         ("level_sales", "level1_name", "x" * 201, "longer than 200"),
         ("level_sales", "level1_name", "a\0b", "NUL"),
         ("flyers", "end", "9999-12-31", "outside the range"),
@@ -106,6 +112,21 @@ def test_decimal_comma_cannot_shift_values_into_an_empty_last_column(feed):
     content = "pos_code,date,doc_type,hour,count,revenue,cost,desk_code\nA,2026-11-19,receipt,9,1,12,50,8,\n"
 
     assert "9 cells" in get_only_error(feed, {"sale_docs": content})["message"]
+
+
+def test_stray_quotation_marks_in_an_ignored_column_cannot_hide_rows(feed):
+    rows = [f"{note},{VALID_ROW.replace(',10,', f',{hour},')}" for hour, note in enumerate(['"Promo', 'TV 32"'])]
+
+    error = get_only_error(feed, {"sale_docs": "note," + SALE_DOCS_HEADER + "".join(rows)})
+
+    assert error["line"] == 2
+    assert "contains the following rows" in error["message"]
+
+
+def test_short_date_with_a_month_name_is_not_read_day_first_against_the_date_order(feed):
+    error = get_only_error(feed, {"sale_docs": build_sale(1, date="26-Nov-19")}, date_order="ymd")
+
+    assert "contradicts the date_order" in error["message"]
 
 
 def test_line_counts_titles_empty_lines_and_line_breaks_in_cells(feed):

@@ -1,10 +1,10 @@
-import unicodedata
 from datetime import date
 from typing import Annotated
 from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from tillsight.feed.parsing.text import normalize_text
 from tillsight.schemas import NO_CONTROL_CHARACTERS, Name, RequestSchema
 
 
@@ -15,8 +15,10 @@ def check_time_zone(time_zone: str) -> str:
 
 
 def normalize_code(code: str) -> str:
-    """The feed compares codes in this form, so two shops must not differ only in how an accent is encoded."""
-    return unicodedata.normalize("NFC", code)
+    """The feed compares codes in this form, so two shops must not differ only in how a character is encoded."""
+    if not (normalized_code := normalize_text(code)):
+        raise ValueError("The code has no visible character")
+    return normalized_code
 
 
 ShopCode = Annotated[

@@ -19,7 +19,10 @@ HAS_STATISTICS = exists().where(
 
 
 def lock_shop(company: Company, pos_id: UUID) -> PointOfSale:
-    """An import also locks its shops before it commits, so it cannot store rows for a deleted shop."""
+    """Wait for an import only while it commits, since locking its shops is its last step.
+
+    An import that is still running fails at that step if the shop has been deleted.
+    """
     shop = db.session.get(PointOfSale, (company.id, pos_id), with_for_update=True, populate_existing=True)
     if shop is None:
         raise ApiError(404, "NOT_FOUND", f"The company has no shop with id={pos_id}.")
@@ -30,6 +33,7 @@ def save_shop(shop: PointOfSale) -> PointOfSale:
     db.session.add(shop)
     flush_unique(ApiError(409, "POS_CODE_TAKEN", f"The company already has a shop with code={shop.code!r}."))
     db.session.commit()
+    notify_feed_updated(shop.company_id)
     return shop
 
 
@@ -54,9 +58,7 @@ def update_shop(company: Company, pos_id: UUID, changes: ShopUpdate) -> PointOfS
         shop.archived_on = None
     shop.code = changes.code or shop.code
     shop.name = changes.name or shop.name
-    save_shop(shop)
-    notify_feed_updated(company.id)
-    return shop
+    return save_shop(shop)
 
 
 def delete_shop(company: Company, pos_id: UUID) -> bool:

@@ -12,7 +12,7 @@ from tillsight.feed.parsing.csv_file import normalize_name
 from tillsight.feed.parsing.errors import quote_value
 from tillsight.feed.parsing.notation import Notation
 from tillsight.feed.parsing.numbers import check_amount_range
-from tillsight.feed.parsing.text import check_text, normalize_text, unescape_text
+from tillsight.feed.parsing.text import check_text, clean_cell
 from tillsight.feed.schemas import check_extraction_time
 
 MAX_CODE_LENGTH = 100
@@ -28,6 +28,13 @@ BOOLEANS = {
     **dict.fromkeys(["false", "f", "0", "no", "n", "falso"], "false"),
 }
 HOUR = re.compile(r"([01]?[0-9]|2[0-3])(?:[:.,]00?){0,2}")
+NULL_MARKERS = {"NULL", "(null)", "\\N"}
+SPREADSHEET_ERROR = re.compile(r"#N/[AD]|#[A-Z/0]{3,8}[!?]|#{3,}")
+# "Total" alone is left out because it is a brand name.
+TOTAL_LABEL = re.compile(
+    r"(?:sub-?totale?|grand total|total[ei](?: (?:complessivo|generale|giorno|negozio|reparto|gruppo|cassa))?):?",
+    re.IGNORECASE,
+)
 ROUNDED_CODE = re.compile(r"[0-9](?:[.,][0-9]+)?E\+[0-9]{2}")
 
 
@@ -53,7 +60,7 @@ class CellParser:
             ColumnType.shop: self.parse_shop,
             ColumnType.flyer: self.parse_flyer,
             ColumnType.code: parse_code,
-            ColumnType.label: str,
+            ColumnType.label: parse_label,
             ColumnType.doc_type: parse_doc_type,
             ColumnType.boolean: parse_boolean,
             ColumnType.hour: parse_hour,
@@ -66,7 +73,7 @@ class CellParser:
         }
 
     def parse_cell(self, column: Column, cell: str) -> str:
-        text = normalize_text(unescape_text(cell.strip()))
+        text = clean_cell(cell)
         if text:
             check_text(text, MAX_NAME_LENGTH)
             return str(self.parsers[column.type](text)).replace("\\", "\\\\")
@@ -96,7 +103,7 @@ class CellParser:
         return f"{value:f}"
 
     def parse_date(self, text: str) -> date:
-        return check_date_range(self.notation.parse_date(text))
+        return check_date_limits(self.notation.parse_date(text))
 
     def parse_past_date(self, text: str) -> date:
         return self.check_past_date(self.notation.parse_date(text))
@@ -110,7 +117,7 @@ class CellParser:
     def check_past_date(self, value: date) -> date:
         if value > self.context.today:
             raise ValueError(f"{value} lies in the future; today is {self.context.today} in the company's time zone.")
-        return check_date_range(value)
+        return check_date_limits(value)
 
     def parse_timestamp(self, text: str) -> datetime:
         try:
@@ -123,17 +130,28 @@ class CellParser:
         return value.astimezone(UTC)
 
 
-def check_date_range(value: date) -> date:
+def check_date_limits(value: date) -> date:
     if not MIN_DATE <= value <= MAX_DATE:
         raise ValueError(f"{value} is outside the range from {MIN_DATE} to {MAX_DATE}.")
     return value
+
+
+def parse_label(text: str) -> str:
+    """Refuse the texts that would be stored as a group, a desk or an operator that does not exist."""
+    if text in NULL_MARKERS:
+        raise ValueError(f"{quote_value(text)} marks a missing value. Send the value, or an empty cell if optional.")
+    if SPREADSHEET_ERROR.fullmatch(text):
+        raise ValueError(f"{quote_value(text)} is a spreadsheet's error value.")
+    if TOTAL_LABEL.fullmatch(text):
+        raise ValueError(f"{quote_value(text)} marks a total row, whose amounts would count twice. Remove the row.")
+    return text
 
 
 def parse_code(text: str) -> str:
     check_text(text, MAX_CODE_LENGTH)
     if ROUNDED_CODE.fullmatch(text):
         raise ValueError(f"{quote_value(text)} is a code that a spreadsheet has rounded. Format the column as text.")
-    return text
+    return parse_label(text)
 
 
 def parse_doc_type(text: str) -> str:

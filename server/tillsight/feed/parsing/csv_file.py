@@ -17,6 +17,7 @@ MAX_HEADER_LINE = 50
 MAX_ROW_LENGTH = 32_000
 BATCH_LENGTH = 128_000
 NAME_SEPARATORS = re.compile(r"[\s_\-\ufeff]")
+LINE_BREAK = re.compile(r"[\r\n]")
 ENCODING_ADVICE = "Set the encoding field, for example to windows-1252 or utf-16, or save the file as UTF-8 CSV."
 
 
@@ -145,6 +146,13 @@ class CsvFile:
                     line_number, f"The row holds data but lies above the header on line {self.header.line}."
                 )
 
+    def check_multiline_row(self, row: list[str]) -> None:
+        """Two stray quotation marks in an ignored column make one cell of all the rows between them."""
+        row_delimiter_count = len(self.header.cells) - 1
+        for cell in row:
+            if LINE_BREAK.search(cell) and cell.count(self.header.delimiter) >= row_delimiter_count:
+                raise csv.Error("a quoted cell contains the following rows")
+
     def iterate_batches(self) -> Iterator[RowBatch]:
         """Yield the rows below the header, without empty rows and repetitions of the header."""
         reader = csv.reader(self.iterate_lines(), delimiter=self.header.delimiter, skipinitialspace=True, strict=True)
@@ -153,6 +161,8 @@ class CsvFile:
         batch, batch_length, line = RowBatch(column_count), 0, self.line_count + 1
         try:
             for row in reader:
+                if self.line_count > line:
+                    self.check_multiline_row(row)
                 if "".join(row).strip() and row != header_cells:
                     if len(row) == column_count:
                         batch.lines.append(line)

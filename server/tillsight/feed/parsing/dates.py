@@ -27,7 +27,7 @@ UNAMBIGUOUS_DATES = (
     re.compile(SEPARATOR.join([YEAR, MONTH, DAY])),
     re.compile(f"{YEAR}(?P<m>[0-9]{{2}})(?P<d>[0-9]{{2}})"),
     re.compile(SEPARATOR.join([YEAR, MONTH_NAME, DAY])),
-    re.compile(SEPARATOR.join([DAY, MONTH_NAME, "(?P<y>[0-9]{4}|[0-9]{2})"])),
+    re.compile(SEPARATOR.join([DAY, MONTH_NAME, YEAR])),
     re.compile(SEPARATOR.join([MONTH_NAME, DAY, YEAR])),
 )
 MONTHS = (
@@ -35,6 +35,7 @@ MONTHS = (
     re.compile(SEPARATOR.join([MONTH, YEAR])),
     re.compile(SEPARATOR.join([MONTH_NAME, YEAR])),
 )
+SHORT_NAMED_DATE = re.compile(SEPARATOR.join([DAY, MONTH_NAME, "(?P<y>[0-9]{2})"]))
 NUMERIC_DATE = re.compile(SEPARATOR.join(["([0-9]{1,2})", "([0-9]{1,2})", "([0-9]{4}|[0-9]{1,2})"]))
 
 
@@ -56,6 +57,9 @@ def interpret_date(text: str, *, allow_month: bool) -> dict[DateOrder, date]:
     for pattern in UNAMBIGUOUS_DATES + MONTHS if allow_month else UNAMBIGUOUS_DATES:
         if (match := pattern.fullmatch(text)) and (value := build_date(match.groupdict())):
             return dict.fromkeys(DATE_ORDERS, value)
+    # Spreadsheets write 19-Nov-26 in both day-first and month-first locales, but it is no year-first date.
+    if (match := SHORT_NAMED_DATE.fullmatch(text)) and (value := build_date(match.groupdict())):
+        return {"dmy": value, "mdy": value}
     if not (match := NUMERIC_DATE.fullmatch(text)):
         return {}
     values = {order: build_date(dict(zip(order, match.groups(), strict=True))) for order in DATE_ORDERS}

@@ -18,6 +18,7 @@ from tillsight.feed.parsing.csv_file import open_csv_file
 from tillsight.feed.parsing.dates import DATE_ORDERS, interpret_date
 from tillsight.feed.parsing.errors import FileError, quote_value
 from tillsight.feed.parsing.numbers import NUMBER_PATTERNS, interpret_number
+from tillsight.feed.parsing.text import clean_cell
 from tillsight.feed.schemas import DateOrder, DecimalSeparator, FileFormat
 
 Option = TypeVar("Option", bound=str)
@@ -87,7 +88,7 @@ class Notation:
             indexes = [index for column, index in file.column_indexes.items() if column.type in column_types]
             for batch in file.iterate_batches():
                 columns = [batch.get_column(index) for index in indexes]
-                yield from dict.fromkeys(chain.from_iterable(zip(*columns, strict=True)))
+                yield from map(clean_cell, dict.fromkeys(chain.from_iterable(zip(*columns, strict=True))))
 
 
 def select_value(text: str, values: Mapping[Option, Value], options: Collection[Option], field_name: str) -> Value:
