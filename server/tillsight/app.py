@@ -12,20 +12,22 @@ from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from tillsight import clock, database, errors, feed, health, jobs, live, logs, openapi
+from tillsight import clock, database, errors, health, jobs, live, logs, openapi
 from tillsight.admin import views as admin_views
 from tillsight.auth import password_resets
 from tillsight.auth import views as auth_views
 from tillsight.auth.rate_limits import limiter
 from tillsight.companies import commands as company_commands
 from tillsight.config import load_config
+from tillsight.feed import commands as feed_commands
+from tillsight.feed import uploads
+from tillsight.feed import views as feed_views
 from tillsight.json_provider import PydanticJSONProvider
 from tillsight.mail import outbox
 from tillsight.stats import views as stats_views
 from tillsight.stats.merchandise import views as merchandise_views
 
-# In the source tree this is a symbolic link to ../migrations; a built package holds a copy.
-MIGRATIONS_DIRECTORY = Path(__file__).resolve().parent / "migrations"
+MIGRATIONS_DIRECTORY = Path(__file__).resolve().parent.parent / "migrations"
 
 
 def create_app(environment: Mapping[str, str] = os.environ, get_time: clock.Clock = clock.get_system_time) -> APIFlask:
@@ -54,10 +56,11 @@ def create_app(environment: Mapping[str, str] = os.environ, get_time: clock.Cloc
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count)  # type: ignore[method-assign]
 
     company_commands.init_app(app)
-    feed.init_app(app)
+    feed_commands.init_app(app)
     outbox.init_app(app)
     password_resets.init_app(app)
-    for views in (admin_views, auth_views, health, merchandise_views, stats_views):
+    uploads.init_app(app)
+    for views in (admin_views, auth_views, feed_views, health, merchandise_views, stats_views):
         app.register_blueprint(views.blueprint)
     return app
 

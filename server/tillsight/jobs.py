@@ -2,6 +2,7 @@
 
 import logging
 import time
+from collections.abc import Callable
 from threading import Thread
 from typing import Any
 
@@ -41,10 +42,16 @@ def init_app(app: Flask) -> None:
     )
     app.extensions["celery"] = celery
     app.extensions["sweep_tasks"] = []
+    app.cli.add_command(run_worker)
 
 
-def schedule_sweep(app: Flask, task_name: str) -> None:
-    """Run the task periodically. A sweep finds the committed jobs whose message was lost."""
+def register_task(app: Flask, task_name: str, function: Callable[..., None]) -> None:
+    app.extensions["celery"].task(function, name=task_name, shared=False)
+
+
+def register_sweep(app: Flask, task_name: str, function: Callable[[], None]) -> None:
+    """Register a task that also runs periodically. A sweep finds the committed jobs whose message was lost."""
+    register_task(app, task_name, function)
     app.extensions["sweep_tasks"].append(task_name)
 
 

@@ -114,7 +114,7 @@ class FeedClient:
         return self.client.get(f"/feed/imports/{import_id}", headers=self.headers).json
 
     def run_worker(self):
-        process_uploads.run(str(self.company.id))
+        process_uploads(str(self.company.id))
 
     def import_files(self, files, **fields):
         """Upload `files`, run the worker's job and return the finished import."""

@@ -174,7 +174,7 @@ def test_sweep_removes_processed_files_after_24_hours(feed, session, clock, age,
     feed.import_files(FILES)
     clock.now += age
 
-    uploads.sweep_uploads.run()
+    uploads.sweep_uploads()
 
     assert (count_rows(session, UploadChunk, feed.company) > 0) is is_kept
 
@@ -183,7 +183,7 @@ def test_sweep_keeps_the_files_of_a_pending_upload(feed, clock):
     feed.upload_files(FILES)
     clock.now += timedelta(days=30)
 
-    uploads.sweep_uploads.run()
+    uploads.sweep_uploads()
     feed.run_worker()
 
     assert get_revenues(feed.company) == [100]

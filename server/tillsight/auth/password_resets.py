@@ -14,8 +14,7 @@ PROCESS_RESETS_TASK = "process_password_resets"
 
 
 def init_app(app: Flask) -> None:
-    app.extensions["celery"].task(process_password_resets, name=PROCESS_RESETS_TASK, shared=False)
-    jobs.schedule_sweep(app, PROCESS_RESETS_TASK)
+    jobs.register_sweep(app, PROCESS_RESETS_TASK, process_password_resets)
 
 
 def request_password_reset(email: str) -> None:

@@ -39,13 +39,17 @@ def init_app(app: Flask) -> None:
     app.cli.add_command(pos_commands)
 
 
+def format_validation_error(error: ValidationError) -> str:
+    return "; ".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors())
+
+
 @contextmanager
 def report_errors() -> Iterator[None]:
     """Turn invalid input and conflicts into an error message and exit status 1."""
     try:
         yield
     except ValidationError as error:
-        raise click.ClickException("; ".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors())) from error
+        raise click.ClickException(format_validation_error(error)) from error
     except ApiError as error:
         raise click.ClickException(str(error)) from error
 

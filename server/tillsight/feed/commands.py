@@ -4,12 +4,12 @@ from pathlib import Path
 from uuid import UUID
 
 import click
+from flask import Flask
 from flask.cli import AppGroup
 from pydantic import ValidationError
 from tqdm import tqdm
 
-from tillsight.companies.models import Company
-from tillsight.database import db
+from tillsight.companies.commands import company_id_argument, format_validation_error, get_company
 from tillsight.feed.exporter import export_company
 from tillsight.feed.importer import DirectoryError, find_dataset_files, import_directory
 from tillsight.feed.parsing.dates import DATE_ORDERS
@@ -18,9 +18,8 @@ from tillsight.feed.schemas import FeedError, FeedImportResponse, FileFormat, Im
 feed_commands = AppGroup("feed", help="Import and export a company's data.")
 
 
-def check_company(company_id: UUID) -> None:
-    if db.session.get(Company, company_id) is None:
-        raise click.ClickException(f"No company has the id {company_id}.")
+def init_app(app: Flask) -> None:
+    app.cli.add_command(feed_commands)
 
 
 def format_error(error: FeedError) -> str:
@@ -29,7 +28,7 @@ def format_error(error: FeedError) -> str:
 
 
 @feed_commands.command("import")
-@click.argument("company_id", type=click.UUID)
+@company_id_argument
 @click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
 @click.option("--extracted-at", help="When the data was read, such as 2026-11-19T15:02:00+01:00. [default: now]")
 @click.option("--dry-run", is_flag=True, help="Validate the files and store nothing.")
@@ -38,18 +37,18 @@ def format_error(error: FeedError) -> str:
 @click.option("--decimal-separator", type=click.Choice([".", ","]), help="Settles numbers such as 1.234.")
 def import_files(company_id: UUID, directory: Path, **option_values: object) -> None:
     """Import the <dataset>.csv files of DIRECTORY."""
-    check_company(company_id)
+    company = get_company(company_id)
     try:
         options = ImportOptions.model_validate(option_values)
         total_size = sum(path.stat().st_size for path in find_dataset_files(directory).values())
     except ValidationError as error:
-        raise click.UsageError("\n".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors())) from error
+        raise click.UsageError(format_validation_error(error)) from error
     except DirectoryError as error:
         raise click.ClickException(str(error)) from error
 
     with tqdm(total=total_size, unit="B", unit_scale=True, disable=None) as progress_bar:
         feed_import = import_directory(
-            company_id,
+            company.id,
             directory,
             options.extracted_at,
             dry_run=options.dry_run,
@@ -73,15 +72,15 @@ def print_result(result: FeedImportResponse) -> None:
 
 
 @feed_commands.command("export")
-@click.argument("company_id", type=click.UUID)
+@company_id_argument
 @click.argument("directory", type=click.Path(file_okay=False, path_type=Path))
 def export_files(company_id: UUID, directory: Path) -> None:
     """Write the company's data to DIRECTORY, which must be new or empty."""
-    check_company(company_id)
+    company = get_company(company_id)
     if directory.exists() and any(directory.iterdir()):
         raise click.ClickException(f"{directory} is not empty.")
     try:
-        row_counts = export_company(company_id, directory)
+        row_counts = export_company(company.id, directory)
     except OSError as error:
         raise click.ClickException(f"The export is incomplete: {error}") from error
     for name, row_count in row_counts.items():

@@ -11,7 +11,7 @@ from sqlalchemy import text
 from tillsight.database import db
 from tillsight.feed.datasets import DATASETS, EXTRACTED_AT, Column, ColumnType, Dataset
 from tillsight.feed.parsing.text import escape_text
-from tillsight.feed.sql import build_partition_condition, disable_statement_timeout
+from tillsight.feed.sql import build_partition_condition
 
 FETCH_ROW_COUNT = 5000
 # The values of the all-zero row that stands for a reported partition without rows.
@@ -30,7 +30,6 @@ def export_company(company_id: UUID, directory: Path) -> dict[str, int]:
     """Write one file per dataset from a single snapshot, and return the row counts. No file is overwritten."""
     db.session.rollback()
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    disable_statement_timeout()
     directory.mkdir(parents=True, exist_ok=True)
     row_counts = {
         name: export_dataset(company_id, dataset, directory / f"{name}.csv") for name, dataset in DATASETS.items()

@@ -17,10 +17,9 @@ from tillsight.feed.facts import Flyer
 from tillsight.feed.models import FeedImport, ImportStatus
 from tillsight.feed.parsing.cells import CompanyContext
 from tillsight.feed.parsing.errors import MAX_ERROR_COUNT
-from tillsight.feed.parsing.text import normalize_text
 from tillsight.feed.partitions import discard_outdated_partitions, replace_partitions
 from tillsight.feed.schemas import DatasetResult, FeedError, FileFormat, ImportOptions
-from tillsight.feed.sql import disable_statement_timeout, execute_sql
+from tillsight.feed.sql import execute_sql
 from tillsight.feed.staging import ProgressCallback, StagedFile, stage_file
 
 
@@ -47,14 +46,16 @@ def import_directory(
     paths = find_dataset_files(Path(directory))
     options = ImportOptions(extracted_at=extracted_at, dry_run=dry_run, **dict(file_format or FileFormat()))
     feed_import = build_import(company_id, options)
-    disable_statement_timeout()
     db.session.execute(select(func.pg_advisory_xact_lock(get_lock_key(company_id))))
     run_import(feed_import, paths, report_progress)
     return feed_import
 
 
 def find_dataset_files(directory: Path) -> dict[str, Path]:
-    """Map dataset names to files. A CSV file of any other name is refused, because it would be lost unnoticed."""
+    """Map dataset names to files. Refuse a CSV file of another name and a dataset of another file type.
+
+    Skipping either would lose its rows without notice.
+    """
     expected_names = ", ".join(f"{name}.csv" for name in DATASETS)
     paths: dict[str, Path] = {}
     for path in sorted(directory.iterdir()):
@@ -64,6 +65,9 @@ def find_dataset_files(directory: Path) -> dict[str, Path]:
         if name not in DATASETS or name in paths or not path.is_file():
             raise DirectoryError(f"{path} is unexpected; the directory may hold one each of {expected_names}.")
         paths[name] = path
+    for path in sorted(directory.iterdir()):
+        if path.stem.lower() in DATASETS.keys() - paths.keys():
+            raise DirectoryError(f"{path} cannot be imported; save it as {path.stem}.csv.")
     if not paths:
         raise DirectoryError(f"{directory} holds none of {expected_names}.")
     return paths
@@ -155,7 +159,7 @@ def load_company_context(feed_import: FeedImport) -> CompanyContext:
     company = db.session.get_one(Company, feed_import.company_id)
     shops = db.session.execute(select(PointOfSale.code, PointOfSale.id).filter_by(company_id=company.id))
     return CompanyContext(
-        shop_ids={normalize_text(code): pos_id for code, pos_id in shops},
+        shop_ids={shop.code: shop.id for shop in shops},
         flyer_ids=set(db.session.scalars(select(Flyer.flyer_id).filter_by(company_id=company.id))),
         currency=company.currency,
         received_at=feed_import.received_at,

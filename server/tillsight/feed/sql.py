@@ -13,11 +13,6 @@ def execute_sql(statement: str, **parameters: object) -> CursorResult[*tuple[Any
     return cast(CursorResult[*tuple[Any, ...]], db.session.execute(text(statement), parameters))
 
 
-def disable_statement_timeout() -> None:
-    """The timeout that suits an API request is too short for a bulk statement. This lasts for the transaction."""
-    execute_sql("SET LOCAL statement_timeout = 0")
-
-
 def join_names(columns: Iterable[Column]) -> str:
     return ", ".join(f'"{column.stored_name}"' for column in columns)
 

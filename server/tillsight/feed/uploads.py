@@ -8,16 +8,15 @@ from tempfile import TemporaryDirectory
 from typing import IO
 from uuid import UUID
 
-from celery import shared_task
+from flask import Flask
 from sqlalchemy import delete, func, insert, select, update
 
+from tillsight import jobs
 from tillsight.clock import get_now
 from tillsight.database import db
 from tillsight.feed.importer import build_import, finish_import, get_lock_key, run_import
 from tillsight.feed.models import FeedImport, ImportStatus, UploadChunk
 from tillsight.feed.schemas import FeedError, ImportOptions
-from tillsight.feed.sql import disable_statement_timeout
-from tillsight.jobs import enqueue_job
 
 PROCESS_TASK = "feed.process_uploads"
 SWEEP_TASK = "feed.sweep_uploads"
@@ -28,6 +27,11 @@ MAX_ATTEMPT_COUNT = len(ATTEMPT_DELAYS)
 UPLOAD_RETENTION = timedelta(hours=24)
 
 
+def init_app(app: Flask) -> None:
+    jobs.register_task(app, PROCESS_TASK, process_uploads)
+    jobs.register_sweep(app, SWEEP_TASK, sweep_uploads)
+
+
 def accept_upload(company_id: UUID, options: ImportOptions, streams: Mapping[str, IO[bytes]]) -> FeedImport:
     """Commit the upload, and then ask a worker to import it."""
     feed_import = build_import(company_id, options)
@@ -36,7 +40,7 @@ def accept_upload(company_id: UUID, options: ImportOptions, streams: Mapping[str
     for dataset_name, stream in streams.items():
         store_file(feed_import, dataset_name, stream)
     db.session.commit()
-    enqueue_job(PROCESS_TASK, str(company_id))
+    jobs.enqueue_job(PROCESS_TASK, str(company_id))
     return feed_import
 
 
@@ -65,7 +69,6 @@ def restore_files(feed_import: FeedImport, directory: Path) -> dict[str, Path]:
     return paths
 
 
-@shared_task(name=PROCESS_TASK)  # type: ignore[untyped-decorator]
 def process_uploads(company_id: str) -> None:
     """Import the company's pending uploads in the order of receipt. After an exception the sweep retries."""
     while (feed_import := claim_next_upload(UUID(company_id))) and not is_retry_delayed(feed_import):
@@ -93,7 +96,6 @@ def process_upload(feed_import: FeedImport) -> None:
         finish_import(feed_import, [], [FeedError(message=message)])
         return
     record_attempt(feed_import)
-    disable_statement_timeout()
     with TemporaryDirectory(prefix="tillsight-import-") as directory:
         run_import(feed_import, restore_files(feed_import, Path(directory)))
 
@@ -108,14 +110,12 @@ def record_attempt(feed_import: FeedImport) -> None:
         )
 
 
-@shared_task(name=SWEEP_TASK)  # type: ignore[untyped-decorator]
 def sweep_uploads() -> None:
     """Enqueue the uploads whose message or worker was lost, and remove the files of old imports."""
     company_ids = select(FeedImport.company_id).filter_by(status=ImportStatus.pending).distinct()
     for company_id in db.session.scalars(company_ids):
-        enqueue_job(PROCESS_TASK, str(company_id))
+        jobs.enqueue_job(PROCESS_TASK, str(company_id))
 
-    disable_statement_timeout()
     db.session.execute(
         delete(UploadChunk).where(
             UploadChunk.company_id == FeedImport.company_id,

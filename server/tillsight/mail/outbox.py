@@ -24,8 +24,7 @@ RETRY_DELAYS = [timedelta(minutes=minutes) for minutes in (1, 2, 5, 10, 30)]
 
 def init_app(app: Flask) -> None:
     Mail(app)
-    app.extensions["celery"].task(send_pending_mail, name=SEND_MAIL_TASK, shared=False)
-    jobs.schedule_sweep(app, SEND_MAIL_TASK)
+    jobs.register_sweep(app, SEND_MAIL_TASK, send_pending_mail)
 
 
 def send_pending_mail() -> None:
