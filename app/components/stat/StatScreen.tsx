@@ -20,7 +20,7 @@ import { useRefreshControl } from '../useRefreshControl';
 import { useTimedToast } from '../useTimedToast';
 import { LicenceState } from './LicenceState';
 
-interface Props extends PropsWithChildren, Omit<ScreenHeaderProps, 'actions'> {
+interface Props extends PropsWithChildren, Omit<ScreenHeaderProps, 'selector' | 'action'> {
   query: StatisticQuery<{ last_sync: string | null }>;
   /** Period and filters. They stay visible while loading and when the result is empty. */
   controls?: ReactNode;
@@ -67,11 +67,10 @@ export function StatScreen(props: Props): ReactElement {
   const syncLabel = data?.last_sync ? formatLastSync(data.last_sync) : undefined;
   // The blank line keeps the page from jumping when the sync time arrives.
   const subtitle = props.subtitle ?? (isPushed ? undefined : (syncLabel ?? ' '));
-  const actions = state !== 'licence' && (
-    <>
-      {hasPosSelector && <PosSelector />}
-      <ExportButton source={hasContent ? exportSource : undefined} onError={(message) => setExportToast({ message })} />
-    </>
+  const isLicensed = state !== 'licence';
+  const selector = isLicensed && hasPosSelector && <PosSelector />;
+  const exportButton = isLicensed && (
+    <ExportButton source={hasContent ? exportSource : undefined} onError={(message) => setExportToast({ message })} />
   );
 
   function renderBody(): ReactNode {
@@ -109,7 +108,7 @@ export function StatScreen(props: Props): ReactElement {
   }
 
   return (
-    <Screen header={{ title, subtitle, isPushed, actions }} toast={toast}>
+    <Screen header={{ title, subtitle, isPushed, selector, action: exportButton }} toast={toast}>
       <TableList
         table={hasContent ? table : undefined}
         contentContainerStyle={pageStyle}
@@ -131,7 +130,7 @@ export function StatScreen(props: Props): ReactElement {
             action={isOffline ? retry : undefined}
           />
         )}
-        {state !== 'licence' && controls && <View style={styles.controls}>{controls}</View>}
+        {isLicensed && controls && <View style={styles.controls}>{controls}</View>}
         {renderBody()}
       </TableList>
     </Screen>

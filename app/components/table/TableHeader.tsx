@@ -79,7 +79,7 @@ export function TableHeader({ table }: { table: Table }): ReactElement {
   const { model, layout } = table;
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, layout.isStacked && styles.stackedTitles]}>
         {!layout.isStacked && (
           <SortButton table={table} columnId={LABEL_COLUMN_ID} title={model.labelTitle} style={styles.label} />
         )}
@@ -118,6 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: -8 },
   header: { paddingHorizontal: spacing.card, backgroundColor: colors.card },
   titles: { flexDirection: 'row', justifyContent: 'flex-end', borderBottomWidth: 1, borderBottomColor: colors.divider },
+  stackedTitles: { flexWrap: 'wrap' },
   sortButton: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   label: { flex: 1, justifyContent: 'flex-start' },
   shrink: { flexShrink: 1 },

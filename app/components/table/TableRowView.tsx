@@ -161,6 +161,6 @@ const useStyles = createThemedStyles((colors) => ({
   nameLine: { flexDirection: 'row', alignItems: 'center' },
   name: { flexShrink: 1 },
   cells: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  stackedCells: { alignItems: 'flex-start' },
+  stackedCells: { flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 6 },
   cell: { alignItems: 'flex-end' },
 }));

@@ -5,6 +5,7 @@ import { DELTA_BADGE_PADDING } from '../DeltaBadge';
 import type { TableColumn, TableModel, TableRow } from './model';
 
 const COLUMN_GAP = 8;
+const MIN_TEXT_SHRINK = 0.8;
 const SORT_ICON_WIDTH = 12;
 const MAX_RESERVED_LABEL_WIDTH = 116;
 export const CHEVRON_WIDTH = 20;
@@ -74,6 +75,16 @@ function measureColumn(column: TableColumn, rows: TableRow[], format: NumberForm
   return { ...column, headerTitle, width };
 }
 
+/** Equal columns on two lines, for figures that would be too small on one. */
+function wrapColumns(columns: ColumnLayout[], width: number, fontScale: number): TableLayout {
+  const columnWidth = Math.floor(width / Math.ceil(columns.length / 2));
+  return {
+    columns: columns.map((column) => ({ ...column, width: columnWidth })),
+    isStacked: true,
+    textScale: Math.min(fontScale, ...columns.map((column) => columnWidth / column.width)),
+  };
+}
+
 /** Fits the columns into `width` without horizontal scrolling and without cutting a figure. */
 export function calculateTableLayout(
   model: TableModel,
@@ -98,6 +109,7 @@ export function calculateTableLayout(
   // Long labels get all the spare width; short ones share it with the figures.
   const sharedWidth = textWidth > MAX_RESERVED_LABEL_WIDTH ? 0 : spareWidth * 0.8;
   const stretch = isStacked ? width / figuresWidth : fontScale + sharedWidth / figuresWidth;
+  if (stretch < fontScale * MIN_TEXT_SHRINK) return wrapColumns(columns, width, fontScale);
   return {
     columns: columns.map((column) => ({ ...column, width: Math.floor(column.width * stretch) })),
     isStacked,

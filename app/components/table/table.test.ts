@@ -26,11 +26,26 @@ test('a search opens the parents of the matching children and ignores accents', 
   expect(visibleRows.map(({ row }) => row.label)).toEqual(['Drinks', 'Caffè']);
 });
 
-test.each([1, 2])('nine-digit amounts fit a 320 pt phone at font scale %s', (fontScale) => {
-  const cardWidth = 260;
-  const model = { columns: buildComparisonColumns(t), rows: [buildRow('Fresh', '-123456789')] };
+function layOutAmounts(value: string, cardWidth: number, fontScale: number) {
+  const model = { columns: buildComparisonColumns(t), rows: [buildRow('Fresh', value)] };
+  return calculateTableLayout(model, format, cardWidth, fontScale);
+}
 
-  const { columns } = calculateTableLayout(model, format, cardWidth, fontScale);
+test('six-digit amounts fit on one line of a 320 pt phone', () => {
+  const { columns } = layOutAmounts('123456', 260, 1);
 
-  expect(columns.reduce((sum, { width }) => sum + width, 0)).toBeLessThanOrEqual(cardWidth);
+  expect(columns.reduce((sum, { width }) => sum + width, 0)).toBeLessThanOrEqual(260);
+});
+
+test('nine-digit amounts take two lines at full size on a 320 pt phone', () => {
+  const { columns, textScale } = layOutAmounts('-123456789', 260, 1);
+
+  expect({ widths: columns.map(({ width }) => width), textScale }).toEqual({
+    widths: [130, 130, 130, 130],
+    textScale: 1,
+  });
+});
+
+test('figures follow a text size of 200 %', () => {
+  expect(layOutAmounts('123456', 330, 2).textScale).toBe(2);
 });
