@@ -173,7 +173,8 @@ test('a desk opens its own hours and operators', async ({ page, signIn }) => {
   await page.getByRole('button', { name: 'Desk 1; Receipts 5' }).click();
 
   const sheet = page.getByRole('dialog');
-  await expect(sheet.getByRole('heading', { name: 'Desk 1 · Shop A' })).toBeVisible();
+  await expect(sheet.getByRole('heading', { name: 'Desk 1' })).toBeVisible();
+  await expect(sheet.getByText('Shop A Thu 19 Nov 2026 vs Thu 20 Nov 2025')).toBeVisible();
   await expect(sheet.getByTestId('time-slot-peak')).toContainText('Peak 10:00 – 11:004 receipts');
   await expect(sheet.getByText(/^Operator \d+$/)).toHaveText(['Operator 7', 'Operator 007']);
 });

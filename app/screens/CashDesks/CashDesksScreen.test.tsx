@@ -92,6 +92,6 @@ describe('the desk sheet', () => {
   test('closes when the licence has expired', async () => {
     await openDesk(replyWithError(403, 'LICENCE_EXPIRED'));
 
-    expect(screen.queryByText(`Desk ${desk.desk_code} · ${desk.pos_name}`)).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
   });
 });

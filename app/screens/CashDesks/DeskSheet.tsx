@@ -66,8 +66,8 @@ export function DeskSheet({ desk, selection, resolved, onClose }: Props): ReactE
   return (
     <BottomSheet
       isVisible
-      title={`${formatCodeName('desks', desk.desk_code, t)} · ${desk.pos_name}`}
-      subtitle={dates}
+      title={formatCodeName('desks', desk.desk_code, t)}
+      subtitle={`${desk.pos_name}\n${dates}`}
       hasOwnScroll={data !== undefined}
       onClose={onClose}
     >

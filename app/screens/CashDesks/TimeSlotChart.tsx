@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DecimalValue, Schemas } from '@/api/types';
+import { buildYearSeries } from '@/components/charts/buildYearSeries';
 import { ChartCard } from '@/components/charts/ChartCard';
 import type { TooltipContent } from '@/components/charts/ChartTooltip';
-import type { ChartSeries } from '@/components/charts/geometry';
 import { MeasureSelect } from '@/components/charts/MeasureSelect';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -36,16 +36,7 @@ export function TimeSlotChart({ data, measure, onChangeMeasure, children }: Prop
     ? t('cashDesks.timeSlots.peak', { hours: format.formatHourRange(peak.hour) })
     : t('cashDesks.timeSlots.noPeak');
 
-  const current: ChartSeries = {
-    label: format.formatDate(data.period.to, 'year'),
-    color: 'primary',
-    values: cells.map((cell) => cell.value),
-  };
-  const previous: ChartSeries = {
-    label: t('common.lastYear'),
-    color: 'previousSeries',
-    values: cells.map((cell) => cell.previous),
-  };
+  const { current, previous } = buildYearSeries(cells, format.formatDate(data.period.to, 'year'), t);
 
   function getTooltip(index: number): TooltipContent {
     const { value = null, previous: previousValue = null, delta = null } = cells[index] ?? {};
@@ -80,7 +71,7 @@ export function TimeSlotChart({ data, measure, onChangeMeasure, children }: Prop
           <Text variant="label" style={styles.peakTitle}>
             {peakTitle}
           </Text>
-          <Text variant="label" weight="bold">
+          <Text variant="label" weight="bold" style={styles.peakValue}>
             {formatValue(peak[measure])}
           </Text>
         </View>
@@ -102,5 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  peakTitle: { flexGrow: 1, flexShrink: 1 },
+  peakTitle: { flexShrink: 1 },
+  peakValue: { marginLeft: 'auto' },
 }));
