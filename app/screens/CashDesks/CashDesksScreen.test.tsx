@@ -23,6 +23,10 @@ describe('an hour after the last sync', () => {
     expect(getSlotCell(data, slot, 'receipt_count')).toMatchObject({ value: null, delta: null });
   });
 
+  test('has no value before the first sync of today', () => {
+    expect(getSlotCell({ ...data, intraday_comparison: null }, slot, 'receipt_count').value).toBeNull();
+  });
+
   test('is zero in the time slots of a longer period', () => {
     expect(getSlotCell(buildPeriodData('2026-11-13'), slot, 'receipt_count').value).toBe(0);
   });

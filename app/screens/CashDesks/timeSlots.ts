@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
 import { LABEL_COLUMN_ID, type TableColumn, type TableModel } from '@/components/table/model';
-import { isHourPending } from '@/format/buckets';
+import { getCutoffHour, isHourPending } from '@/format/buckets';
 import type { DateFormat } from '@/format/dates';
 import type { ComparedCell } from './deskFigures';
 
@@ -11,15 +11,15 @@ export type SlotMeasure = (typeof SLOT_MEASURES)[number];
 
 /** An hour that today's last sync has not reached has no value. In a longer period it has that of the other days. */
 export function getSlotCell(
-  { period, intraday_comparison }: Schemas['CashDesksResponse'],
+  data: Schemas['CashDesksResponse'],
   slot: Schemas['TimeSlot'],
   measure: SlotMeasure
 ): ComparedCell {
   const previous = slot[`previous_${measure}`];
   const isPending =
-    period.from === period.to &&
+    data.period.from === data.period.to &&
     slot.receipt_count === 0 &&
-    isHourPending(slot.hour, slot.receipt_revenue, intraday_comparison?.cutoff_hour);
+    isHourPending(slot.hour, slot.receipt_revenue, getCutoffHour(data));
   return isPending
     ? { value: null, previous, delta: null }
     : { value: slot[measure], previous, delta: slot[`${measure}_delta_percent`] };

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { DecimalValue, Schemas } from '@/api/types';
 import { LABEL_COLUMN_ID, type TableColumn, type TableModel } from '@/components/table/model';
-import { isHourPending, labelBuckets } from '@/format/buckets';
+import { getCutoffHour, isHourPending, labelBuckets } from '@/format/buckets';
 import type { DateFormat } from '@/format/dates';
 import { DOC_TYPES } from './docTypes';
 
@@ -9,7 +9,7 @@ type BucketValues = Record<Schemas['SalesDocType'] | 'total' | 'previous' | 'del
 
 /** An hour that today's last sync has not reached has only last year's value. */
 export function getBucketValues(data: Schemas['SalesResponse'], bucket: Schemas['SalesBucket']): BucketValues {
-  const cutoffHour = data.intraday_comparison?.cutoff_hour;
+  const cutoffHour = getCutoffHour(data);
   const isPending = DOC_TYPES.every((docType) => isHourPending(bucket.hour, bucket[`${docType}_revenue`], cutoffHour));
   const previous = bucket.previous_revenue;
   if (isPending) return { receipt: null, invoice: null, delivery_note: null, total: null, previous, delta: null };
