@@ -38,15 +38,17 @@ def upgrade() -> None:
     SPAN_TYPE.create(op.get_bind())
     create_sale_rollups()
     create_hour_rollups()
-    create_desk_rollups()
+    create_desk_rollups("desk_rollups", ["desk_code"])
+    create_desk_rollups("operator_rollups", ["operator_code"])
     create_level_rollups()
     create_department_rollups()
     create_level_names()
 
 
 def downgrade() -> None:
-    for table in ("level_names", "department_rollups", "level_rollups", "desk_rollups", "hour_rollups", "sale_rollups"):
-        op.drop_table(table)
+    op.drop_table("level_names")
+    for name in ("department", "level", "operator", "desk", "hour", "sale"):
+        op.drop_table(f"{name}_rollups")
     SPAN_TYPE.drop(op.get_bind())
 
 
@@ -67,8 +69,7 @@ def create_hour_rollups() -> None:
     insert_longer_spans(table, ["month"], keys, SALE_MEASURES)
 
 
-def create_desk_rollups() -> None:
-    table, keys = "desk_rollups", ["desk_code", "operator_code"]
+def create_desk_rollups(table: str, keys: list[str]) -> None:
     create_table(table, keys, sa.Text, DESK_MEASURES)
     insert_sums(table, "sale_docs WHERE doc_type <> 'delivery_note'", "day", keys, DESK_MEASURES)
     insert_longer_spans(table, ["week", "month"], keys, DESK_MEASURES)

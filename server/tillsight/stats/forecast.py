@@ -6,9 +6,6 @@ from decimal import Decimal
 from fractions import Fraction
 from uuid import UUID
 
-from sqlalchemy import text
-
-from tillsight.database import db
 from tillsight.schemas import Schema
 from tillsight.stats import run_rate
 from tillsight.stats.buckets import Granularity, read_buckets
@@ -19,18 +16,17 @@ from tillsight.stats.rollups.sources import SALES
 from tillsight.stats.rollups.sums import Amounts
 from tillsight.stats.run_rate import ForecastFigures, ForecastSummary, RunRate
 from tillsight.stats.schemas import Coverage, PeriodResponse, get_period_response_fields
-from tillsight.stats.scope import StatsScope, is_archived
+from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import build_coverage, load_statuses
 
 TREND_DURATION = dt.timedelta(days=56)
 REQUIRED_HISTORY = WEEKDAY_ALIGNED_YEAR + TREND_DURATION
 
-SELECT_HAS_SALES_BY_DATE = text("""
-    SELECT EXISTS (
-        SELECT FROM unnest(CAST(:pos_ids AS uuid[])) AS shop (pos_id)
-        WHERE (SELECT min(date) FROM sale_docs WHERE company_id = :company_id AND pos_id = shop.pos_id) <= :date
-    )
-""")
+SELECT_SHOP_WITH_SALES_BY_DATE = """
+    SELECT pos_id FROM unnest(CAST(:pos_ids AS uuid[])) AS shop (pos_id)
+    WHERE (SELECT min(date) FROM sale_docs WHERE company_id = :company_id AND pos_id = shop.pos_id) <= :date
+    LIMIT 1
+"""
 
 
 class ForecastDay(Schema):
@@ -99,7 +95,7 @@ def build_forecast(scope: StatsScope) -> ForecastResponse:
         shops=[
             build_shop(scope.today, rate)
             for rate in run_rates
-            if rate.has_sales or rate.previous_revenue or not is_archived(rate.status.shop, scope.today)
+            if rate.has_sales or rate.previous_revenue or not rate.status.shop.is_archived(scope.today)
         ],
     )
 
@@ -161,10 +157,9 @@ def build_seasonal_estimate(
 ) -> SeasonalEstimate | None:
     """Revenue through yesterday, plus last year's remaining days scaled by the trend. Archived shops add no days."""
     today = scope.today
-    active_shops = [shop for shop in scope.shops if not is_archived(shop, today)]
+    active_shops = [shop for shop in scope.shops if not shop.is_archived(today)]
     active_scope = scope if active_shops == scope.shops else replace(scope, shops=active_shops, is_whole_company=False)
-    parameters = {"company_id": scope.company.id, "pos_ids": active_scope.pos_ids, "date": today - REQUIRED_HISTORY}
-    if not db.session.scalar(SELECT_HAS_SALES_BY_DATE, parameters):
+    if not active_scope.fetch_rows(SELECT_SHOP_WITH_SALES_BY_DATE, date=today - REQUIRED_HISTORY):
         return None
 
     trend_periods = add_comparison(Period(today - TREND_DURATION, today - ONE_DAY), by_calendar=False)

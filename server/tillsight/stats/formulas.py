@@ -1,44 +1,57 @@
 """The formulas that several statistics share. None stands for a figure that has no value."""
 
-from decimal import Context, Decimal
+from decimal import Decimal, DefaultContext, getcontext
 from fractions import Fraction
 
+# The product of two sums can exceed the default 28 digits. New threads copy their precision from DefaultContext.
+DefaultContext.prec = getcontext().prec = 76
+
 ZERO = Decimal(0)
-QUOTIENT_PRECISION = Decimal("0.000001")
+MILLIONTH = Decimal("0.000001")
 RATIO_SCALE = Decimal(10**6)
 PERCENT_SCALE = 100 * RATIO_SCALE
-# Holds the product of two sums. The default context has 28 digits, too few for a large sum divided by 0.0001.
-WIDE_CONTEXT = Context(prec=76)
+
+Number = Decimal | int
 
 
-def calculate_ratio(numerator: Decimal | int, denominator: Decimal | int) -> Decimal | None:
-    """The quotient is truncated, so that rounding it for display is not a second rounding."""
+def divide_truncated(numerator: Number, denominator: Number, scale: Decimal = RATIO_SCALE) -> Decimal:
+    """Truncate to six decimals, so that rounding for display is the only rounding. Never return a negative zero.
+
+    `scale` is the number of millionths in the result when `numerator` equals `denominator`.
+    """
+    return numerator * scale // denominator * MILLIONTH or ZERO
+
+
+def calculate_ratio(numerator: Number, denominator: Number) -> Decimal | None:
     return divide_truncated(numerator, denominator) if denominator else None
 
 
-def calculate_percent(part: Decimal | int, whole: Decimal | int) -> Decimal | None:
+def calculate_percent(part: Number, whole: Number) -> Decimal | None:
     return divide_truncated(part, whole, PERCENT_SCALE) if whole else None
 
 
-def calculate_delta_percent(current: Decimal | int, previous: Decimal | int) -> Decimal | None:
-    return calculate_percent(current - previous, previous if previous >= 0 else -previous)
+def calculate_delta_percent(current: Number, previous: Number) -> Decimal | None:
+    if not previous:
+        return None
+    return divide_truncated(current - previous, previous if previous > 0 else -previous, PERCENT_SCALE)
 
 
 def calculate_delta_points(
     part: Decimal, whole: Decimal, previous_part: Decimal, previous_whole: Decimal
 ) -> Decimal | None:
     """Subtract two percentages over their common denominator, so that only the result is truncated."""
-    multiply = WIDE_CONTEXT.multiply
-    difference = WIDE_CONTEXT.subtract(multiply(part, previous_whole), multiply(previous_part, whole))
-    return calculate_percent(difference, multiply(whole, previous_whole))
+    return calculate_percent(part * previous_whole - previous_part * whole, whole * previous_whole)
+
+
+def calculate_average_delta_percent(
+    total: Decimal, count: int, previous_total: Decimal, previous_count: int
+) -> Decimal | None:
+    """Compare two averages over their common denominator, so that only the result is truncated."""
+    if not count or not previous_count:
+        return None
+    sign = 1 if count * previous_count > 0 else -1
+    return calculate_delta_percent(total * (sign * previous_count), previous_total * (sign * count))
 
 
 def convert_fraction(value: Fraction) -> Decimal:
     return divide_truncated(value.numerator, value.denominator)
-
-
-def divide_truncated(numerator: Decimal | int, denominator: Decimal | int, scale: Decimal = RATIO_SCALE) -> Decimal:
-    """`scale` is the number of millionths in the result when `numerator` equals `denominator`."""
-    millionths = WIDE_CONTEXT.divide_int(WIDE_CONTEXT.multiply(numerator, scale), denominator)
-    # A negative zero would be displayed with its sign.
-    return WIDE_CONTEXT.multiply(millionths, QUOTIENT_PRECISION) if millionths else ZERO

@@ -16,7 +16,7 @@ from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
 from tillsight.stats.rollups.sources import SALES
 from tillsight.stats.rollups.sums import Amounts, Key, add_period_sums
 from tillsight.stats.schemas import Comparison, Coverage, IntradayComparison, StatsResponse, get_response_fields
-from tillsight.stats.scope import StatsScope, is_archived
+from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import ShopStatus, build_coverage, load_statuses
 
 MAX_SHOP_COUNT = 5
@@ -128,7 +128,7 @@ def build_top_shops(
     revenues = {
         index: amounts.get((index,), Amounts()).revenue
         for index, shop in enumerate(scope.shops)
-        if (index,) in amounts or not is_archived(shop, scope.today)
+        if (index,) in amounts or not shop.is_archived(scope.today)
     }
     if len(revenues) < 2:
         return []

@@ -1,6 +1,5 @@
 """Profitability by one or two levels."""
 
-from collections import defaultdict
 from decimal import Decimal
 from enum import StrEnum
 from typing import Any
@@ -11,7 +10,7 @@ from tillsight.stats.comparison import build_comparison, calculate_comparison_fi
 from tillsight.stats.rollups.level_names import load_level_names
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
 from tillsight.stats.rollups.sources import SALES_BY_DEPARTMENT, SALES_BY_LEVEL
-from tillsight.stats.rollups.sums import Amounts, Key, add_sums
+from tillsight.stats.rollups.sums import Amounts, Key, add_period_sums, regroup_sums
 from tillsight.stats.schemas import Comparison, Coverage, PeriodQuery, PeriodResponse, get_period_response_fields
 from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import build_coverage, load_statuses_if_running
@@ -73,30 +72,25 @@ def build_levels(scope: StatsScope, query: LevelsQuery) -> LevelsResponse:
     levels = [level1, level2] if level2 else [level1]
     columns = tuple(dict.fromkeys(column for level in levels for column in LEVEL_COLUMNS[level]))
     source = SALES_BY_LEVEL if Level.group in levels else SALES_BY_DEPARTMENT
-    current, previous = read_sums(source, Amounts, scope, periods, columns)
-    keys_by_parent = defaultdict(list)
+    sums = read_sums(source, Amounts, scope, periods, columns)
     parent_key_length = len(LEVEL_COLUMNS[level1])
-    for key in sorted(current.keys() | previous.keys()):
-        keys_by_parent[key[:parent_key_length]].append(key)
+    parent_sums = [regroup_sums(Amounts, side, parent_key_length) for side in sums]
+    parent_rows = build_rows(*parent_sums)
+    child_rows = build_rows(*sums) if level2 else {}
 
     child_key_start = -len(LEVEL_COLUMNS[level2 or level1])
-    keys_by_level = {level1: set(keys_by_parent)}
+    keys_by_level = {level1: set(parent_rows)}
     if level2:
-        keys_by_level[level2] = {key[child_key_start:] for keys in keys_by_parent.values() for key in keys}
+        keys_by_level[level2] = {key[child_key_start:] for key in child_rows}
     labels = load_labels(scope, keys_by_level)
+    for key, row in parent_rows.items():
+        row.update(labels[key], children=[])
+    for key, row in child_rows.items():
+        row.update(labels[key[child_key_start:]])
+        parent_rows[key[:parent_key_length]]["children"].append(row)
 
-    rows = []
-    for parent_key, keys in keys_by_parent.items():
-        amounts = [(current.get(key, NO_AMOUNTS), previous.get(key, NO_AMOUNTS)) for key in keys]
-        parent = build_row(labels[parent_key], *(add_sums(Amounts, side) for side in zip(*amounts, strict=True)))
-        children = []
-        if level2:
-            children = [
-                build_row(labels[key[child_key_start:]], *pair) for key, pair in zip(keys, amounts, strict=True)
-            ]
-        rows.append(LevelParentRow(**parent, children=sorted(children, key=get_revenue, reverse=True)))
-
-    totals = build_comparison(*add_sums(Amounts, current.values()), *add_sums(Amounts, previous.values()))
+    total, previous_total = add_period_sums(Amounts, parent_sums)
+    totals = build_comparison(*total, *previous_total)
     return LevelsResponse(
         **get_period_response_fields(scope, periods),
         level1=level1,
@@ -105,20 +99,21 @@ def build_levels(scope: StatsScope, query: LevelsQuery) -> LevelsResponse:
         margin_difference=totals.current.margin - totals.previous.margin,
         is_today_incomplete=periods.current.end == scope.today,
         coverage=build_coverage(scope, load_statuses_if_running(scope, "level_sales", periods.current)),
-        rows=sorted(rows, key=lambda row: row.current.revenue, reverse=True),
+        rows=list(parent_rows.values()),
     )
 
 
-def build_row(label: dict[str, Any], current: Amounts, previous: Amounts) -> dict[str, Any]:
-    """Return the fields of `LevelRow`. Validating nested rows in one call is faster than constructing each."""
-    fields = calculate_comparison_fields(*current, *previous) | label
-    fields["margin_difference"] = fields["current"]["margin"] - fields["previous"]["margin"]
-    return fields
+def build_rows(current: dict[Key, Amounts], previous: dict[Key, Amounts]) -> dict[Key, dict[str, Any]]:
+    """Return the figures of `LevelRow` for each key, in descending order of revenue.
 
-
-def get_revenue(row: dict[str, Any]) -> Decimal:
-    revenue: Decimal = row["current"]["revenue"]
-    return revenue
+    The rows stay dictionaries, because validating them in one call is faster than constructing each.
+    """
+    current = dict.fromkeys(previous, NO_AMOUNTS) | current
+    rows = {}
+    for key in sorted(sorted(current), key=lambda key: current[key].revenue, reverse=True):
+        row = rows[key] = calculate_comparison_fields(*current[key], *previous.get(key, NO_AMOUNTS))
+        row["margin_difference"] = row["current"]["margin"] - row["previous"]["margin"]
+    return rows
 
 
 def load_labels(scope: StatsScope, keys_by_level: dict[Level, set[Key]]) -> dict[Key, dict[str, Any]]:
@@ -130,7 +125,7 @@ def load_labels(scope: StatsScope, keys_by_level: dict[Level, set[Key]]) -> dict
 
     department_keys = keys_by_level.get(Level.department, set())
     group_keys = keys_by_level.get(Level.group, set())
-    names = load_level_names(scope) if department_keys or group_keys else {}
+    names = load_level_names(scope, {key[0] for key in department_keys | group_keys})
     for key in department_keys:
         labels[key] = {"code": key[0], "name": names.get(key, key[0])}
     for key in group_keys:

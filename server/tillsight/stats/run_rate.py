@@ -10,7 +10,7 @@ from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_pe
 from tillsight.stats.periods import CALENDAR_YEAR, ComparedPeriods, Period, get_whole_month
 from tillsight.stats.rollups.sums import Amounts, Key
 from tillsight.stats.schemas import DateRange
-from tillsight.stats.scope import StatsScope, is_archived
+from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import ShopStatus
 
 
@@ -102,7 +102,7 @@ def build_summary(scope: StatsScope, run_rates: list[RunRate]) -> ForecastSummar
     """Return None before the month's first sale, and while no active shop has had an open day."""
     has_sales = any(run_rate.has_sales for run_rate in run_rates)
     has_opened = any(
-        run_rate.elapsed_open_days and not is_archived(run_rate.status.shop, scope.today) for run_rate in run_rates
+        run_rate.elapsed_open_days and not run_rate.status.shop.is_archived(scope.today) for run_rate in run_rates
     )
     if not (has_sales and has_opened):
         return None

@@ -5,18 +5,14 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import text
-
-from tillsight.companies.models import PointOfSale
-from tillsight.database import db
 from tillsight.stats.periods import Period
 from tillsight.stats.schemas import Coverage
-from tillsight.stats.scope import StatsScope, is_archived
+from tillsight.stats.scope import Shop, StatsScope
 
 ISO_SUNDAY = 7
 HOURS_PER_DAY = 24
 
-SELECT_STATUSES = text("""
+SELECT_STATUSES = """
     SELECT
         (
             SELECT max(extracted_at) FROM feed_partitions
@@ -29,12 +25,12 @@ SELECT_STATUSES = text("""
         )
     FROM unnest(CAST(:pos_ids AS uuid[])) WITH ORDINALITY AS shop (pos_id, position)
     ORDER BY position
-""")
+"""
 
 
 @dataclass(frozen=True)
 class ShopStatus:
-    shop: PointOfSale
+    shop: Shop
     # The hour, in the company's time zone, at which today's data was extracted; None before the shop has sent any.
     sync_hour: int | None
     # Days of the current month, in ascending order.
@@ -50,23 +46,15 @@ class ShopStatus:
 
 def load_statuses(scope: StatsScope, dataset: str, calendar_period: Period) -> list[ShopStatus]:
     """Return the status of each of `scope.shops`, with its open days in `calendar_period`, a part of this month."""
-    rows = db.session.execute(
-        SELECT_STATUSES,
-        {
-            "company_id": scope.company.id,
-            "pos_ids": scope.pos_ids,
-            "dataset": dataset,
-            "today": scope.today,
-            "start_date": calendar_period.start,
-            "end_date": calendar_period.end,
-        },
+    rows = scope.fetch_rows(
+        SELECT_STATUSES, dataset=dataset, start_date=calendar_period.start, end_date=calendar_period.end
     )
     default_open_days = [day.day for day in calendar_period.iterate_dates() if day.isoweekday() != ISO_SUNDAY]
     statuses = []
-    for shop, (extracted_at, listed_open_days) in zip(scope.shops, rows.all(), strict=True):
+    for shop, (extracted_at, listed_open_days) in zip(scope.shops, rows, strict=True):
         open_days = default_open_days if listed_open_days is None else listed_open_days
-        if is_archived(shop, calendar_period.end):
-            open_days = [day for day in open_days if not is_archived(shop, scope.today.replace(day=day))]
+        if shop.is_archived(calendar_period.end):
+            open_days = [day for day in open_days if not shop.is_archived(scope.today.replace(day=day))]
         sync_hour = get_sync_hour(scope, extracted_at) if extracted_at else None
         statuses.append(ShopStatus(shop, sync_hour, sorted(open_days)))
     return statuses

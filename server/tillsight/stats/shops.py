@@ -18,7 +18,7 @@ from tillsight.stats.schemas import (
     PeriodResponse,
     get_period_response_fields,
 )
-from tillsight.stats.scope import StatsScope, is_archived
+from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import build_coverage, load_statuses_if_running
 
 
@@ -69,7 +69,7 @@ def build_shops(scope: StatsScope, query: DatesQuery) -> ShopsResponse:
     rows = []
     for index, shop in enumerate(scope.shops):
         key = (index,)
-        if key not in selling_keys and is_archived(shop, periods.current.start):
+        if key not in selling_keys and shop.is_archived(periods.current.start):
             continue
         current, previous = (side.get(key, Amounts()) for side in amounts)
         rows.append(

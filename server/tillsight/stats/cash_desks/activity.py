@@ -1,26 +1,24 @@
 """The cash desks response: totals and the rows of shops, desks and operators."""
 
 import re
-from collections.abc import Iterator
 from decimal import Decimal
-from typing import Any
+from functools import lru_cache
+from typing import Any, NamedTuple
 
 from tillsight.errors import ApiError
-from tillsight.stats.cash_desks.schemas import (
-    CashDesksQuery,
-    CashDesksResponse,
-    DeskComparison,
-    DeskIntradayComparison,
-    DeskOperatorRow,
-    DeskRow,
-    DeskShopRow,
-)
+from tillsight.stats.cash_desks.schemas import CashDesksQuery, CashDesksResponse, DeskComparison, DeskIntradayComparison
 from tillsight.stats.cash_desks.time_slots import build_heat_map, build_time_slots, find_peak_hour
-from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_percent, calculate_ratio
+from tillsight.stats.formulas import (
+    ZERO,
+    calculate_average_delta_percent,
+    calculate_delta_percent,
+    calculate_percent,
+    calculate_ratio,
+)
 from tillsight.stats.intraday import find_cutoff, read_intraday_totals
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
-from tillsight.stats.rollups.sources import DESK_DOCS, SALES, SALES_BY_DESK, SALES_BY_HOUR, Source
-from tillsight.stats.rollups.sums import DeskSums, Key, add_period_sums, regroup_sums
+from tillsight.stats.rollups.sources import DESK_DOCS, SALES, SALES_BY_DESK, SALES_BY_HOUR, SALES_BY_OPERATOR, Source
+from tillsight.stats.rollups.sums import DeskSums, Key, ReceiptSums, add_period_sums, regroup_sums
 from tillsight.stats.schemas import get_period_response_fields
 from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import build_coverage, load_statuses_if_running
@@ -29,78 +27,96 @@ DIGITS = re.compile(r"[0-9]+")
 NO_SUMS = DeskSums()
 
 
+class DeskSources(NamedTuple):
+    by_desk: Source
+    by_operator: Source
+    by_hour: Source
+    by_day: Source
+
+
 def build_cash_desks(scope: StatsScope, query: CashDesksQuery) -> CashDesksResponse:
     periods = query.resolve_periods(scope.today)
-    desk_source, hour_source, day_source = choose_sources(scope, query.desk)
-    sums = read_sums(desk_source, DeskSums, scope, periods, (SHOP_INDEX, "desk_code", "operator_code"))
-    desk_sums = [regroup_sums(DeskSums, side, [0, 1]) for side in sums]
-    operator_sums = [regroup_sums(DeskSums, side, [0, 2]) for side in sums]
-    shop_sums = [regroup_sums(DeskSums, side, [0]) for side in desk_sums]
+    sources = choose_sources(scope, query.desk)
+    desk_sums = read_sums(sources.by_desk, DeskSums, scope, periods, (SHOP_INDEX, "desk_code"))
+    operator_sums = read_sums(sources.by_operator, DeskSums, scope, periods, (SHOP_INDEX, "operator_code"))
+    shop_sums = [regroup_sums(DeskSums, side, key_length=1) for side in desk_sums]
     total_sums = add_period_sums(DeskSums, shop_sums)
     totals = DeskComparison(**calculate_desk_comparison_fields(*total_sums))
 
-    hour_sums = read_sums(hour_source, DeskSums, scope, periods, ("hour", "weekday"))
+    hour_sums = read_sums(sources.by_hour, ReceiptSums, scope, periods, ("hour", "weekday"))
     time_slots = build_time_slots(*hour_sums)
 
     statuses = load_statuses_if_running(scope, "sale_docs", periods.current)
     intraday_comparison = None
     if cutoff := find_cutoff(periods, statuses):
-        intraday_sums = read_intraday_totals(DeskSums, scope, cutoff, total_sums, hour_source)
+        intraday_sums = read_intraday_totals(DeskSums, scope, cutoff, total_sums, sources.by_hour)
         intraday_comparison = DeskIntradayComparison(
             **calculate_desk_comparison_fields(*intraday_sums), cutoff_hour=cutoff.hour
         )
 
-    revenue = totals.total_revenue
     return CashDesksResponse(
         **get_period_response_fields(scope, periods),
         totals=totals,
         intraday_comparison=intraday_comparison,
         coverage=build_coverage(scope, statuses),
-        shops=[DeskShopRow(**fields) for _, fields in iterate_rows(scope, revenue, shop_sums)],
-        desks=[DeskRow(**fields, desk_code=key[1]) for key, fields in iterate_rows(scope, revenue, desk_sums)],
-        operators=[
-            DeskOperatorRow(**fields, operator_code=key[1])
-            for key, fields in iterate_rows(scope, revenue, operator_sums)
-        ],
+        shops=list_rows(scope, totals.total_revenue, shop_sums),
+        desks=list_rows(scope, totals.total_revenue, desk_sums, "desk_code"),
+        operators=list_rows(scope, totals.total_revenue, operator_sums, "operator_code"),
         time_slots=time_slots,
         peak_hour=find_peak_hour(time_slots, "receipt_count"),
         peak_revenue_hour=find_peak_hour(time_slots, "receipt_revenue"),
-        heat_map=build_heat_map(scope, periods.current, day_source, hour_sums[0]),
+        heat_map=build_heat_map(scope, periods.current, sources.by_day, hour_sums[0]),
     )
 
 
-def choose_sources(scope: StatsScope, desk_code: str | None) -> tuple[Source, Source, Source]:
-    """Return the sources by desk, by hour and by day. No rollup holds one desk's hours, so those come from facts."""
+def choose_sources(scope: StatsScope, desk_code: str | None) -> DeskSources:
+    """No rollup holds one desk's operators or hours, so those come from the facts."""
     if desk_code is None:
-        return SALES_BY_DESK, SALES_BY_HOUR, SALES
+        return DeskSources(SALES_BY_DESK, SALES_BY_OPERATOR, SALES_BY_HOUR, SALES)
     if len(scope.shops) > 1:
         raise ApiError(400, "INVALID_INPUT", "desk requires pos, because desk codes belong to a shop.")
-    by_desk, by_hour = (
+    rollup, facts = (
         source.filter_rows("desk_code = :desk_code", desk_code=desk_code) for source in (SALES_BY_DESK, DESK_DOCS)
     )
-    return by_desk, by_hour, by_desk
+    return DeskSources(by_desk=rollup, by_operator=facts, by_hour=facts, by_day=rollup)
 
 
-def iterate_rows(
-    scope: StatsScope, total_revenue: Decimal, sums: list[dict[Key, DeskSums]]
-) -> Iterator[tuple[Key, dict[str, Any]]]:
-    """Yield each key of the current and previous `sums`, a shop index and codes, with the fields of `DeskShopRow`."""
+def list_rows(
+    scope: StatsScope, total_revenue: Decimal, sums: list[dict[Key, DeskSums]], code_field: str | None = None
+) -> list[dict[str, Any]]:
+    """Return the fields of each `DeskShopRow`. A key of `sums` is a shop index and, with `code_field`, its value."""
     current, previous = sums
-    for key in sorted(current.keys() | previous.keys(), key=get_sort_key):
+    rows = []
+    for key in sorted(current.keys() | previous.keys(), key=get_sort_key if code_field else None):
         shop = scope.shops[key[0]]
-        fields = calculate_desk_comparison_fields(current.get(key, NO_SUMS), previous.get(key, NO_SUMS))
-        share_percent = calculate_percent(fields["total_revenue"], total_revenue)
-        yield key, fields | {"pos_id": shop.id, "pos_name": shop.name, "share_percent": share_percent}
+        row = calculate_desk_comparison_fields(current.get(key, NO_SUMS), previous.get(key, NO_SUMS))
+        share_percent = calculate_percent(row["total_revenue"], total_revenue)
+        row.update(pos_id=shop.id, pos_name=shop.name, share_percent=share_percent)
+        if code_field:
+            row[code_field] = key[1]
+        rows.append(row)
+    return rows
 
 
 def get_sort_key(key: Key) -> Key:
     """Order by shop, then by code, with desk 2 before desk 10."""
-    shop_index, *codes = key
-    return shop_index, [DIGITS.sub(lambda digits: digits[0].zfill(10), code) for code in codes], codes
+    shop_index, code = key
+    return shop_index, pad_numbers(code), code
+
+
+@lru_cache
+def pad_numbers(code: str) -> str:
+    return DIGITS.sub(lambda digits: digits[0].zfill(10), code)
 
 
 def calculate_desk_metric_fields(sums: DeskSums) -> dict[str, Any]:
-    return sums._asdict() | {
+    """Return the fields of `DeskMetrics`."""
+    return {
+        "receipt_count": sums.receipt_count,
+        "receipt_with_invoice_count": sums.receipt_with_invoice_count,
+        "invoice_count": sums.invoice_count,
+        "receipt_revenue": sums.receipt_revenue,
+        "invoice_revenue": sums.invoice_revenue,
         "total_revenue": sums.receipt_revenue + sums.invoice_revenue,
         "average_receipt": calculate_ratio(sums.receipt_revenue, sums.receipt_count) or ZERO,
     }
@@ -110,25 +126,17 @@ def calculate_desk_comparison_fields(current: DeskSums, previous: DeskSums) -> d
     """Return the fields of `DeskComparison`."""
     fields = calculate_desk_metric_fields(current)
     previous_fields = calculate_desk_metric_fields(previous)
-    return fields | {
-        "previous": previous_fields,
-        "receipt_count_delta_percent": calculate_delta_percent(current.receipt_count, previous.receipt_count),
-        "invoice_count_delta_percent": calculate_delta_percent(current.invoice_count, previous.invoice_count),
-        "receipt_revenue_delta_percent": calculate_delta_percent(current.receipt_revenue, previous.receipt_revenue),
-        "invoice_revenue_delta_percent": calculate_delta_percent(current.invoice_revenue, previous.invoice_revenue),
-        "total_revenue_delta_percent": calculate_delta_percent(
-            fields["total_revenue"], previous_fields["total_revenue"]
+    # Without receipts the average is 0, which is the average of one receipt of 0.
+    revenue, count = (current.receipt_revenue, current.receipt_count) if current.receipt_count else (ZERO, 1)
+    fields.update(
+        previous=previous_fields,
+        receipt_count_delta_percent=calculate_delta_percent(current.receipt_count, previous.receipt_count),
+        invoice_count_delta_percent=calculate_delta_percent(current.invoice_count, previous.invoice_count),
+        receipt_revenue_delta_percent=calculate_delta_percent(current.receipt_revenue, previous.receipt_revenue),
+        invoice_revenue_delta_percent=calculate_delta_percent(current.invoice_revenue, previous.invoice_revenue),
+        total_revenue_delta_percent=calculate_delta_percent(fields["total_revenue"], previous_fields["total_revenue"]),
+        average_receipt_delta_percent=calculate_average_delta_percent(
+            revenue, count, previous.receipt_revenue, previous.receipt_count
         ),
-        "average_receipt_delta_percent": calculate_average_delta_percent(current, previous),
-    }
-
-
-def calculate_average_delta_percent(current: DeskSums, previous: DeskSums) -> Decimal | None:
-    """Compare the averages over their common denominator, so that only the result is truncated."""
-    if not previous.receipt_count:
-        return None
-    if not current.receipt_count:
-        return calculate_delta_percent(0, previous.receipt_revenue)
-    return calculate_delta_percent(
-        current.receipt_revenue * previous.receipt_count, previous.receipt_revenue * current.receipt_count
     )
+    return fields

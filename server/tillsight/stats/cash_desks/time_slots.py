@@ -8,25 +8,25 @@ from tillsight.stats.formulas import calculate_delta_percent, divide_truncated
 from tillsight.stats.periods import Period
 from tillsight.stats.rollups.reader import read_sums
 from tillsight.stats.rollups.sources import Source
-from tillsight.stats.rollups.sums import DeskSums, Key, regroup_sums
+from tillsight.stats.rollups.sums import DeskSums, Key, ReceiptSums, regroup_sums
 from tillsight.stats.scope import StatsScope
 
 MIN_HEAT_MAP_DAYS = 7
 
 
-def build_time_slots(current: dict[Key, DeskSums], previous: dict[Key, DeskSums]) -> list[TimeSlot]:
+def build_time_slots(current: dict[Key, ReceiptSums], previous: dict[Key, ReceiptSums]) -> list[TimeSlot]:
     """`current` and `previous` are keyed by hour and weekday."""
-    current, previous = (regroup_sums(DeskSums, side, [0]) for side in (current, previous))
+    current, previous = (regroup_sums(ReceiptSums, side, key_length=1) for side in (current, previous))
     receipt_hours = [
         key for side in (current, previous) for key, sums in side.items() if sums.receipt_count or sums.receipt_revenue
     ]
     return [
-        build_time_slot(hour, current.get((hour,), DeskSums()), previous.get((hour,), DeskSums()))
+        build_time_slot(hour, current.get((hour,), ReceiptSums()), previous.get((hour,), ReceiptSums()))
         for hour in get_hour_range(receipt_hours)
     ]
 
 
-def build_time_slot(hour: int, current: DeskSums, previous: DeskSums) -> TimeSlot:
+def build_time_slot(hour: int, current: ReceiptSums, previous: ReceiptSums) -> TimeSlot:
     return TimeSlot(
         hour=hour,
         receipt_count=current.receipt_count,
@@ -44,7 +44,9 @@ def find_peak_hour(time_slots: list[TimeSlot], field_name: str) -> int | None:
     return max((hour for hour, value in values.items() if value > 0), key=values.__getitem__, default=None)
 
 
-def build_heat_map(scope: StatsScope, period: Period, day_source: Source, sums: dict[Key, DeskSums]) -> HeatMap | None:
+def build_heat_map(
+    scope: StatsScope, period: Period, day_source: Source, sums: dict[Key, ReceiptSums]
+) -> HeatMap | None:
     """`sums` is keyed by hour and weekday. The days with sales are counted in `day_source`."""
     receipt_counts = {key: cell.receipt_count for key, cell in sums.items() if cell.receipt_count}
     if period.day_count < MIN_HEAT_MAP_DAYS or not receipt_counts:

@@ -18,13 +18,12 @@ from tillsight.stats.merchandise.attention_schemas import (
 from tillsight.stats.merchandise.flyers import list_flyers, select_sales
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.names import build_name_sql
-from tillsight.stats.merchandise.queries import fetch_rows
 from tillsight.stats.periods import Period, PeriodMode, get_preset_period
 from tillsight.stats.rollups.reader import read_sums
 from tillsight.stats.rollups.sources import SALES_BY_LEVEL, Source
 from tillsight.stats.rollups.sums import Amounts, Key
 from tillsight.stats.schemas import DateRange
-from tillsight.stats.scope import StatsScope, is_archived
+from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import load_statuses
 
 __all__ = ["AttentionItem", "list_attention_items"]
@@ -64,8 +63,8 @@ def find_negative_margins(
     scope: StatsScope, source: Source, period: Period, keys: tuple[str, ...]
 ) -> dict[Key, Decimal]:
     """Return the worst margins of `source` grouped by `keys`, in ascending order."""
-    [amounts] = read_sums(source, Amounts, scope, [period], keys)
-    margins = sorted((revenue - cost, key) for key, (revenue, cost) in amounts.items() if revenue < cost)
+    [amounts] = read_sums(source, Amounts, scope, [period], keys, having="sum(revenue) < sum(cost)")
+    margins = sorted((revenue - cost, key) for key, (revenue, cost) in amounts.items())
     return {key: margin for margin, key in margins[:MAX_ITEM_COUNT]}
 
 
@@ -101,9 +100,8 @@ def list_negative_flyer_margins(scope: StatsScope, period: Period) -> list[Negat
 
 def list_inventory_shortages(scope: StatsScope) -> list[InventoryShortageItem]:
     """Only a group's latest count matters, so a recount withdraws the item."""
-    shop_names = {shop.id: shop.name for shop in scope.shops if not is_archived(shop, scope.today)}
-    rows = fetch_rows(
-        scope,
+    shop_names = {shop.id: shop.name for shop in scope.shops if not shop.is_archived(scope.today)}
+    rows = scope.fetch_rows(
         SHORTAGES_SQL,
         open_pos_ids=list(shop_names),
         start=scope.today - timedelta(days=SHORTAGE_DAY_COUNT - 1),

@@ -9,7 +9,6 @@ from tillsight.stats.comparison import calculate_comparison_fields, calculate_me
 from tillsight.stats.formulas import calculate_delta_percent, calculate_percent
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.names import build_options, load_names
-from tillsight.stats.merchandise.queries import fetch_rows
 from tillsight.stats.merchandise.schemas import (
     FlyerDay,
     FlyerDetailResponse,
@@ -37,11 +36,11 @@ NO_SALES = FlyerSums()
 
 def list_flyers(scope: StatsScope, period: Period) -> list[FlyerSummary]:
     sql = SELECT_FLYERS.format(condition='start <= :end AND "end" >= :start')
-    return [FlyerSummary.model_validate(row) for row in fetch_rows(scope, sql, start=period.start, end=period.end)]
+    return [FlyerSummary.model_validate(row) for row in scope.fetch_rows(sql, start=period.start, end=period.end)]
 
 
 def find_flyer(scope: StatsScope, flyer_id: str) -> FlyerSummary:
-    rows = fetch_rows(scope, SELECT_FLYERS.format(condition="flyer_id = :flyer_id"), flyer_id=flyer_id)
+    rows = scope.fetch_rows(SELECT_FLYERS.format(condition="flyer_id = :flyer_id"), flyer_id=flyer_id)
     if not rows:
         raise ApiError(404, "NOT_FOUND", f"The company has no flyer with id {flyer_id!r}.")
     return FlyerSummary.model_validate(rows[0])
@@ -81,7 +80,8 @@ def build_flyers(scope: StatsScope, periods: ComparedPeriods, group: str | None)
     flyers, previous_flyers = (list_flyers(scope, period) for period in periods)
     [all_sales] = read_sums(select_sales(flyers), FlyerSums, scope, [periods.current], ("flyer_id", "group_code"))
     [previous_total] = read_totals(select_sales(previous_flyers, group), FlyerSums, scope, [periods.previous])
-    sales = regroup_sums(FlyerSums, {key: sums for key, sums in all_sales.items() if group in (None, key[1])}, [0])
+    group_sales = {key: sums for key, sums in all_sales.items() if group in (None, key[1])}
+    sales = regroup_sums(FlyerSums, group_sales, key_length=1)
     total = add_sums(FlyerSums, sales.values())
     return FlyersResponse(
         **get_period_response_fields(scope, periods),

@@ -3,7 +3,12 @@
 from decimal import Decimal
 from typing import Any
 
-from tillsight.stats.formulas import calculate_delta_percent, calculate_percent, calculate_ratio
+from tillsight.stats.formulas import (
+    calculate_average_delta_percent,
+    calculate_delta_percent,
+    calculate_percent,
+    calculate_ratio,
+)
 from tillsight.stats.merchandise.names import load_operator_names
 from tillsight.stats.merchandise.schemas import GuaranteeComparison, GuaranteeRow, GuaranteesResponse
 from tillsight.stats.merchandise.sources import GUARANTEES, GuaranteeSums
@@ -26,14 +31,6 @@ def calculate_guarantee_fields(sums: GuaranteeSums) -> dict[str, Any]:
     }
 
 
-def calculate_average_delta_percent(current: GuaranteeSums, previous: GuaranteeSums) -> Decimal | None:
-    """Scale both averages by the product of the counts, so that only the result is truncated."""
-    if not current.net_count or not previous.net_count:
-        return None
-    sign = 1 if current.net_count * previous.net_count > 0 else -1
-    return calculate_delta_percent(sign * current.value * previous.net_count, sign * previous.value * current.net_count)
-
-
 def compare_guarantees(current: GuaranteeSums, previous: GuaranteeSums) -> dict[str, Any]:
     """Return the fields of `GuaranteeComparison`."""
     return {
@@ -41,7 +38,9 @@ def compare_guarantees(current: GuaranteeSums, previous: GuaranteeSums) -> dict[
         "previous": calculate_guarantee_fields(previous),
         "count_delta_percent": calculate_delta_percent(current.net_count, previous.net_count),
         "value_delta_percent": calculate_delta_percent(current.value, previous.value),
-        "average_value_delta_percent": calculate_average_delta_percent(current, previous),
+        "average_value_delta_percent": calculate_average_delta_percent(
+            current.value, current.net_count, previous.value, previous.net_count
+        ),
     }
 
 
@@ -50,19 +49,18 @@ def build_guarantees(scope: StatsScope, periods: ComparedPeriods) -> GuaranteesR
     total, previous_total = (add_sums(GuaranteeSums, side.values()) for side in (current, previous))
     current = dict.fromkeys(previous, NO_GUARANTEES) | current
     operators = sorted(current, key=lambda operator: (-current[operator].value, operator))
-    shops = [(shop.id, shop.name) for shop in scope.shops]
 
     rows: list[GuaranteeRow] = []
     ranks: dict[Decimal, int] = {}
     for operator, operator_name in zip(operators, load_operator_names(scope, operators), strict=True):
         shop_index, operator_code = operator
-        pos_id, pos_name = shops[shop_index]
+        shop = scope.shops[shop_index]
         sums = current[operator]
         row = GuaranteeRow(
             **compare_guarantees(sums, previous.get(operator, NO_GUARANTEES)),
             rank=ranks.setdefault(sums.value, len(rows) + 1),
-            pos_id=pos_id,
-            pos_name=pos_name,
+            pos_id=shop.id,
+            pos_name=shop.name,
             operator_code=operator_code,
             operator_name=operator_name,
             value_share_percent=calculate_percent(sums.value, total.value),

@@ -10,17 +10,15 @@ from tillsight.stats.formulas import ZERO, calculate_percent
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.months import get_window, list_months
 from tillsight.stats.merchandise.names import build_name_sql
-from tillsight.stats.merchandise.queries import Record, fetch_rows
 from tillsight.stats.merchandise.schemas import (
-    InventoryFigures,
     InventoryResponse,
     InventoryRow,
     InventoryTotals,
 )
 from tillsight.stats.periods import Period
-from tillsight.stats.rollups.planner import DISABLE_SORT
+from tillsight.stats.rollups.planner import PREFER_HASH_AGGREGATION
 from tillsight.stats.schemas import DateRange, get_response_fields
-from tillsight.stats.scope import StatsScope
+from tillsight.stats.scope import Record, StatsScope
 
 COUNTS_SQL = f"""
     SELECT group_code AS code, {build_name_sql(Dimension.group, "group_code")} AS name,
@@ -33,7 +31,7 @@ COUNTS_SQL = f"""
     ORDER BY shortage_qty DESC, name, code
 """
 MOVEMENTS_SQL = f"""
-    {DISABLE_SORT}
+    {PREFER_HASH_AGGREGATION}
     SELECT code, month, sum(purchased_value), sum(sold_value) FROM stock_sums
     WHERE company_id = :company_id AND pos_id = ANY(:summed_pos_ids) AND dimension = :dimension
       AND month BETWEEN :start AND :end
@@ -57,7 +55,7 @@ class Quantities(NamedTuple):
 
 def load_empty_movements(scope: StatsScope, window: Period) -> Movements:
     """Return the months of a group without stock rows: zero where a shop reported the month, otherwise null."""
-    rows = fetch_rows(scope, REPORTED_MONTHS_SQL, start=window.start, end=window.end)
+    rows = scope.fetch_rows(REPORTED_MONTHS_SQL, start=window.start, end=window.end)
     values = {row.date: ZERO for row in rows}
     return {
         month: {"month": month, "purchased_value": values.get(month), "sold_value": values.get(month)}
@@ -67,34 +65,34 @@ def load_empty_movements(scope: StatsScope, window: Period) -> Movements:
 
 def load_movements(scope: StatsScope, dimension: Dimension, window: Period, empty: Movements) -> dict[str, Movements]:
     movements: defaultdict[str, dict[date, dict[str, Any]]] = defaultdict(lambda: dict(empty))
-    rows = fetch_rows(scope, MOVEMENTS_SQL, dimension=dimension, start=window.start, end=window.end)
+    rows = scope.fetch_rows(MOVEMENTS_SQL, dimension=dimension, start=window.start, end=window.end)
     for code, month, purchased_value, sold_value in rows:
         movements[code][month] = {"month": month, "purchased_value": purchased_value, "sold_value": sold_value}
     return dict(movements)
 
 
-def build_figures(quantities: Quantities, movements: Movements) -> InventoryFigures:
+def calculate_figure_fields(quantities: Quantities, movements: Movements) -> dict[str, Any]:
+    """Return the fields of `InventoryFigures`."""
     counted_qty, book_qty, shortage_qty = quantities
     difference_qty = counted_qty - book_qty
     surplus_qty = difference_qty + shortage_qty
-    return InventoryFigures(
-        counted_qty=counted_qty,
-        book_qty=book_qty,
-        difference_qty=difference_qty,
-        difference_percent=calculate_percent(difference_qty, abs(book_qty)),
-        shortage_qty=shortage_qty,
-        shortage_percent=calculate_percent(shortage_qty, abs(book_qty)),
-        surplus_qty=surplus_qty,
-        surplus_percent=calculate_percent(surplus_qty, abs(book_qty)),
-        purchased_value=sum((movement["purchased_value"] or ZERO for movement in movements.values()), ZERO),
-        sold_value=sum((movement["sold_value"] or ZERO for movement in movements.values()), ZERO),
-    )
+    return {
+        "counted_qty": counted_qty,
+        "book_qty": book_qty,
+        "difference_qty": difference_qty,
+        "difference_percent": calculate_percent(difference_qty, abs(book_qty)),
+        "shortage_qty": shortage_qty,
+        "shortage_percent": calculate_percent(shortage_qty, abs(book_qty)),
+        "surplus_qty": surplus_qty,
+        "surplus_percent": calculate_percent(surplus_qty, abs(book_qty)),
+        "purchased_value": sum([movement["purchased_value"] or ZERO for movement in movements.values()], ZERO),
+        "sold_value": sum([movement["sold_value"] or ZERO for movement in movements.values()], ZERO),
+    }
 
 
 def build_row(count: Record, movements: Movements) -> InventoryRow:
-    figures = build_figures(Quantities(count.counted_qty, count.book_qty, count.shortage_qty), movements)
     return InventoryRow(
-        **dict(figures),
+        **calculate_figure_fields(Quantities(count.counted_qty, count.book_qty, count.shortage_qty), movements),
         code=count.code,
         name=count.name,
         counted_on=count.counted_on,
@@ -111,7 +109,7 @@ def build_totals(rows: Sequence[InventoryRow], movements: Movements) -> Inventor
         shortage_qty=sum((row.shortage_qty for row in rows), ZERO),
     )
     return InventoryTotals(
-        **dict(build_figures(quantities, movements)),
+        **calculate_figure_fields(quantities, movements),
         group_count=len(rows),
         shortage_group_count=sum(row.shortage_qty > 0 for row in rows),
         surplus_group_count=sum(row.surplus_qty > 0 for row in rows),
@@ -124,7 +122,7 @@ def build_inventory(scope: StatsScope) -> InventoryResponse:
     empty_movements = load_empty_movements(scope, window)
     group_movements = load_movements(scope, Dimension.group, window, empty_movements)
     total_movements = load_movements(scope, Dimension.total, window, empty_movements).get("", empty_movements)
-    counts = fetch_rows(scope, COUNTS_SQL, start=window.start, end=window.end)
+    counts = scope.fetch_rows(COUNTS_SQL, start=window.start, end=window.end)
     rows = [build_row(count, group_movements.get(count.code, empty_movements)) for count in counts]
     return InventoryResponse(
         **get_response_fields(scope),

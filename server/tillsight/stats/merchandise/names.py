@@ -3,7 +3,6 @@
 from collections.abc import Iterable, Mapping, Sequence
 
 from tillsight.stats.merchandise.models import Dimension
-from tillsight.stats.merchandise.queries import fetch_rows
 from tillsight.stats.merchandise.schemas import FilterOption
 from tillsight.stats.rollups.sums import Key
 from tillsight.stats.scope import StatsScope
@@ -22,7 +21,7 @@ def build_name_sql(dimension: Dimension, code: str, shops: str = "ANY(:pos_ids)"
 def load_names(scope: StatsScope, dimension: Dimension, codes: Iterable[str]) -> dict[str, str]:
     name_sql = build_name_sql(dimension, "codes.code")
     sql = f"SELECT code, {name_sql} AS name FROM unnest(CAST(:codes AS text[])) codes (code)"
-    return {row.code: row.name for row in fetch_rows(scope, sql, codes=list(codes))}
+    return {row.code: row.name for row in scope.fetch_rows(sql, codes=list(codes))}
 
 
 def load_operator_names(scope: StatsScope, operators: Sequence[Key]) -> list[str]:
@@ -33,7 +32,7 @@ def load_operator_names(scope: StatsScope, operators: Sequence[Key]) -> list[str
         FROM unnest(CAST(:indexes AS integer[]), CAST(:codes AS text[])) WITH ORDINALITY operators (shop_index, code)
         ORDER BY ordinality
     """
-    rows = fetch_rows(scope, sql, indexes=[index for index, _ in operators], codes=[code for _, code in operators])
+    rows = scope.fetch_rows(sql, indexes=[index for index, _ in operators], codes=[code for _, code in operators])
     return [row.name for row in rows]
 
 

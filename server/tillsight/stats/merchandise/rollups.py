@@ -12,7 +12,7 @@ from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.sources import FLYER_SALES, GUARANTEES
 from tillsight.stats.periods import get_whole_month
 from tillsight.stats.rollups.rebuild import ALL_SHOPS, rebuild_rollup
-from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
+from tillsight.stats.scope import WHOLE_COMPANY_ID
 
 TOUCHED_SHOPS = "company_id = :company_id AND pos_id = ANY(:pos_ids)"
 TOUCHED_DAYS = f"{TOUCHED_SHOPS} AND date BETWEEN :month AND :month_end"

@@ -5,12 +5,10 @@ from datetime import date
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.months import MONTH_COUNT, get_window, list_months
 from tillsight.stats.merchandise.names import build_name_sql, build_options
-from tillsight.stats.merchandise.queries import fetch_rows
 from tillsight.stats.merchandise.schemas import FilterOption, StockResponse
 from tillsight.stats.merchandise.stock_formulas import ShopStock, Snapshot, build_month_row, build_totals
-from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
 from tillsight.stats.schemas import DateRange, get_response_fields
-from tillsight.stats.scope import StatsScope
+from tillsight.stats.scope import WHOLE_COMPANY_ID, StatsScope
 
 # A shop's last MONTH_COUNT reports cover the window, or include the one that carries forward into it.
 SNAPSHOTS_SQL = f"""
@@ -35,7 +33,7 @@ FACTS_SOURCE = "stock_months WHERE group_code = :group AND brand_code = :brand"
 def load_shop_stocks(scope: StatsScope, group: str | None, brand: str | None) -> list[ShopStock]:
     sql = SNAPSHOTS_SQL.format(source=FACTS_SOURCE if group and brand else SUMS_SOURCE)
     dimension = Dimension.group if group else Dimension.brand if brand else Dimension.total
-    rows = fetch_rows(scope, sql, dimension=dimension, code=group or brand or "", group=group, brand=brand)
+    rows = scope.fetch_rows(sql, dimension=dimension, code=group or brand or "", group=group, brand=brand)
     shops = [ShopStock(shop, {}) for shop in scope.shops]
     for position, month, *values in rows:
         shops[position - 1].snapshots[month] = Snapshot(*values)
@@ -64,7 +62,7 @@ def load_options(scope: StatsScope, dimension: Dimension, months: list[date]) ->
             LIMIT 1
         )
     """
-    rows = fetch_rows(scope, sql, dimension=dimension, months=months, is_whole_company=scope.is_whole_company)
+    rows = scope.fetch_rows(sql, dimension=dimension, months=months, is_whole_company=scope.is_whole_company)
     return build_options({row.code: row.name for row in rows})
 
 

@@ -7,12 +7,11 @@ from decimal import Decimal
 from fractions import Fraction
 from typing import NamedTuple
 
-from tillsight.companies.models import PointOfSale
 from tillsight.stats.formulas import ZERO, convert_fraction
 from tillsight.stats.merchandise.months import MONTH_COUNT
 from tillsight.stats.merchandise.schemas import StockMonthRow, StockTotals
 from tillsight.stats.periods import get_whole_month
-from tillsight.stats.scope import is_archived
+from tillsight.stats.scope import Shop
 
 COVER_MONTH_COUNT = 3
 
@@ -27,12 +26,12 @@ class Snapshot(NamedTuple):
 
 @dataclass(frozen=True)
 class ShopStock:
-    point_of_sale: PointOfSale
+    point_of_sale: Shop
     # The reported months in ascending order, including those in which no row matches the filters.
     snapshots: dict[date, Snapshot]
 
     def is_closed_on(self, day: date) -> bool:
-        return is_archived(self.point_of_sale, day)
+        return self.point_of_sale.is_archived(day)
 
     def find_reported_month(self, month: date) -> date | None:
         """Return `month` if the shop reported it, or else the latest earlier reported month."""

@@ -9,8 +9,7 @@ from sqlalchemy import text
 from tillsight.database import db
 from tillsight.stats.rollups.rebuild import ALL_SHOPS, group_shops_by_dates
 from tillsight.stats.rollups.sums import Key
-from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
-from tillsight.stats.scope import StatsScope
+from tillsight.stats.scope import WHOLE_COMPANY_ID, StatsScope
 
 UPSERT_NAMES = """
     INSERT INTO level_names AS stored
@@ -45,12 +44,12 @@ SELECT_SHOPS_WITH_WITHDRAWN_NAMES = text("""
                 = (stored.company_id, stored.pos_id, stored.date, stored.level1_code, stored.level2_code)
         )
 """)
-SELECT_NAMES = text("""
+SELECT_NAMES = """
     SELECT level1_code, level2_code, level1_name, level2_name FROM level_names
-    WHERE company_id = :company_id AND pos_id = ANY(CAST(:pos_ids AS uuid[]))
+    WHERE company_id = :company_id AND pos_id = ANY(:summed_pos_ids) AND level1_code = ANY(:department_codes)
     GROUP BY 1, 2, 3, 4
     ORDER BY max(date), level1_name DESC, level2_name DESC
-""")
+"""
 
 
 def rebuild_level_names(company_id: UUID, partitions: Collection[tuple[UUID, date]]) -> None:
@@ -66,12 +65,11 @@ def rebuild_level_names(company_id: UUID, partitions: Collection[tuple[UUID, dat
         db.session.execute(statement, {"company_id": company_id, "pos_ids": [WHOLE_COMPANY_ID]})
 
 
-def load_level_names(scope: StatsScope) -> dict[Key, str]:
+def load_level_names(scope: StatsScope, department_codes: Collection[str]) -> dict[Key, str]:
     """Return the latest names that the shops of `scope` sent, by department key and by group key."""
-    pos_ids = [WHOLE_COMPANY_ID] if scope.is_whole_company else scope.pos_ids
-    rows = db.session.execute(SELECT_NAMES, {"company_id": scope.company.id, "pos_ids": pos_ids})
+    rows = scope.fetch_rows(SELECT_NAMES, department_codes=list(department_codes)) if department_codes else []
     names: dict[Key, str] = {}
-    for department_code, group_code, department_name, group_name in rows.all():
+    for department_code, group_code, department_name, group_name in rows:
         if department_name:
             names[department_code,] = department_name
         if group_name:

@@ -3,15 +3,12 @@
 from collections.abc import Iterable
 from functools import cache
 
-from sqlalchemy import TextClause, text
-
-from tillsight.database import db
 from tillsight.stats.periods import Period
-from tillsight.stats.rollups.planner import DISABLE_SORT
+from tillsight.stats.rollups.planner import PREFER_HASH_AGGREGATION
 from tillsight.stats.rollups.sources import Source
 from tillsight.stats.rollups.spans import split_period
 from tillsight.stats.rollups.sums import Key, Sums
-from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID, is_count
+from tillsight.stats.rollups.tables import is_count
 from tillsight.stats.scope import StatsScope
 
 # A grouping key whose value is an index into `StatsScope.shops`.
@@ -25,7 +22,10 @@ SELECT_SUMS = """
         CAST(:period_indexes AS integer[]), CAST(:spans AS rollup_span[]),
         CAST(:start_dates AS date[]), CAST(:end_dates AS date[])
     ) AS part (period_index, span, start_date, end_date)
-    CROSS JOIN unnest(CAST(:pos_ids AS uuid[]), CAST(:shop_indexes AS integer[])) AS shop (pos_id, shop_index)
+    CROSS JOIN (
+        SELECT pos_id, ordinality - 1 AS shop_index
+        FROM unnest(CAST(:pos_ids AS uuid[])) WITH ORDINALITY AS ids (pos_id)
+    ) AS shop
     CROSS JOIN LATERAL (
         SELECT {columns}
         FROM {relation} AS source
@@ -34,6 +34,7 @@ SELECT_SUMS = """
         OFFSET 0
     ) AS matches
     GROUP BY {keys}
+    HAVING {having}
 """
 
 
@@ -43,47 +44,48 @@ def read_totals(source: Source, sums_type: type[Sums], scope: StatsScope, period
 
 
 def read_sums(
-    source: Source, sums_type: type[Sums], scope: StatsScope, periods: Iterable[Period], keys: tuple[str, ...]
+    source: Source,
+    sums_type: type[Sums],
+    scope: StatsScope,
+    periods: Iterable[Period],
+    keys: tuple[str, ...],
+    having: str = "true",
 ) -> list[dict[Key, Sums]]:
-    """Return, for each period, the sums grouped by the columns `keys`. A key without rows is absent."""
+    """Return, for each period, the sums grouped by the columns `keys`. A key without rows is absent.
+
+    `having` is a constant SQL condition on the sums of a key.
+    """
     periods = list(periods)
     parts = [
         (index, span, dates)
         for index, period in enumerate(periods)
         for span, dates in split_period(period, source.spans)
     ]
-    reads_company_rows = scope.is_whole_company and source.has_company_rows and SHOP_INDEX not in keys
-    pos_ids = [WHOLE_COMPANY_ID] if reads_company_rows else scope.pos_ids
-    rows = db.session.execute(
-        build_statement(source.relation, source.condition, keys, tuple(sums_type()._asdict())),
-        {
-            "company_id": scope.company.id,
-            "pos_ids": pos_ids,
-            "shop_indexes": list(range(len(pos_ids))),
-            "period_indexes": [index for index, _, _ in parts],
-            "spans": [span for _, span, _ in parts],
-            "start_dates": [dates.start for _, _, dates in parts],
-            "end_dates": [dates.end for _, _, dates in parts],
-            **source.parameters,
-        },
+    pos_ids = scope.summed_pos_ids if source.has_company_rows and SHOP_INDEX not in keys else scope.pos_ids
+    rows = scope.fetch_rows(
+        build_sql(source.relation, source.condition, keys, tuple(sums_type()._asdict()), having),
+        pos_ids=pos_ids,
+        period_indexes=[index for index, _, _ in parts],
+        spans=[span for _, span, _ in parts],
+        start_dates=[dates.start for _, _, dates in parts],
+        end_dates=[dates.end for _, _, dates in parts],
+        **source.parameters,
     )
 
     sums_by_period: list[dict[Key, Sums]] = [{} for _ in periods]
     sums_offset = 1 + len(keys)
-    for row in rows.all():
+    for row in rows:
         sums_by_period[row[0]][row[1:sums_offset]] = sums_type(*row[sums_offset:])
     return sums_by_period
 
 
 @cache
-def build_statement(relation: str, condition: str, keys: tuple[str, ...], measures: tuple[str, ...]) -> TextClause:
-    return text(
-        DISABLE_SORT
-        + SELECT_SUMS.format(
-            relation=relation,
-            condition=condition,
-            columns=", ".join(column for column in (*keys, *measures) if column != SHOP_INDEX),
-            keys=", ".join(("period_index", *keys)),
-            sums=", ".join(f"sum({name})::bigint" if is_count(name) else f"sum({name})" for name in measures),
-        )
+def build_sql(relation: str, condition: str, keys: tuple[str, ...], measures: tuple[str, ...], having: str) -> str:
+    return PREFER_HASH_AGGREGATION + SELECT_SUMS.format(
+        relation=relation,
+        condition=condition,
+        columns=", ".join(column for column in (*keys, *measures) if column != SHOP_INDEX),
+        keys=", ".join(("period_index", *keys)),
+        sums=", ".join(f"sum({name})::bigint" if is_count(name) else f"sum({name})" for name in measures),
+        having=having,
     )

@@ -11,7 +11,7 @@ from sqlalchemy import delete, text
 from tillsight.database import db
 from tillsight.stats.rollups.sources import Rollup, Source
 from tillsight.stats.rollups.spans import Span, get_span_period
-from tillsight.stats.rollups.tables import WHOLE_COMPANY_ID
+from tillsight.stats.scope import WHOLE_COMPANY_ID
 
 # The lateral subquery aggregates one row's range at a time, so memory does not grow with the size of the import.
 INSERT_ROWS = """

@@ -78,10 +78,13 @@ SALES = Rollup(
 SALES_BY_DESK = Rollup(
     table=tables.desk_rollups,
     relation="desk_rollups",
-    keys=("desk_code", "operator_code"),
+    keys=("desk_code",),
     measures=DeskSums._fields,
     has_company_rows=False,
     day_source=DESK_DOCS,
+)
+SALES_BY_OPERATOR = replace(
+    SALES_BY_DESK, table=tables.operator_rollups, relation="operator_rollups", keys=("operator_code",)
 )
 SALES_BY_LEVEL = Rollup(
     table=tables.level_rollups,
@@ -106,6 +109,6 @@ SALES_BY_DEPARTMENT = Rollup(
 
 # In rebuild order: a rollup follows its `day_source`.
 ROLLUPS_BY_DATASET = {
-    "sale_docs": (SALES_BY_HOUR, SALES, SALES_BY_DESK),
+    "sale_docs": (SALES_BY_HOUR, SALES, SALES_BY_DESK, SALES_BY_OPERATOR),
     "level_sales": (SALES_BY_LEVEL, SALES_BY_DEPARTMENT),
 }

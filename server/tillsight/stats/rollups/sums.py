@@ -22,6 +22,11 @@ class DeskSums(NamedTuple):
     invoice_revenue: Decimal = ZERO
 
 
+class ReceiptSums(NamedTuple):
+    receipt_count: int = 0
+    receipt_revenue: Decimal = ZERO
+
+
 class DocumentSums(NamedTuple):
     receipt_count: int = 0
     invoice_count: int = 0
@@ -63,9 +68,9 @@ def subtract_sums(minuend: Sums, subtrahend: Sums) -> Sums:
     return type(minuend)(*map(sub, minuend, subtrahend))
 
 
-def regroup_sums(sums_type: type[Sums], sums: dict[Key, Sums], key_indexes: list[int]) -> dict[Key, Sums]:
-    """Group `sums` by the elements of their keys at `key_indexes`."""
+def regroup_sums(sums_type: type[Sums], sums: dict[Key, Sums], key_length: int) -> dict[Key, Sums]:
+    """Group `sums` by the first `key_length` elements of their keys."""
     groups = defaultdict(list)
     for key, item in sums.items():
-        groups[tuple([key[index] for index in key_indexes])].append(item)
+        groups[key[:key_length]].append(item)
     return {key: items[0] if len(items) == 1 else add_sums(sums_type, items) for key, items in groups.items()}

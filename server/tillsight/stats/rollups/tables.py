@@ -1,7 +1,6 @@
 """The rollup tables. A row sums one shop, or the whole company, over one span that starts on `date`."""
 
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import BigInteger, Boolean, Column, Date, Enum, Numeric, SmallInteger, Table, Text, Uuid
 from sqlalchemy.types import TypeEngine
@@ -9,9 +8,6 @@ from sqlalchemy.types import TypeEngine
 from tillsight.database import Base
 from tillsight.stats.rollups.spans import Span
 from tillsight.stats.rollups.sums import Amounts, DeskSums, DocumentSums
-
-# The `pos_id` of the rows that sum all shops of a company.
-WHOLE_COMPANY_ID = UUID(int=0)
 
 SALE_MEASURES = (*DocumentSums._fields, "receipt_with_invoice_count")
 
@@ -36,7 +32,8 @@ def define_table(name: str, keys: dict[str, TypeEngine[Any]], measures: tuple[st
 
 sale_rollups = define_table("sale_rollups", {}, SALE_MEASURES)
 hour_rollups = define_table("hour_rollups", {"weekday": SmallInteger(), "hour": SmallInteger()}, SALE_MEASURES)
-desk_rollups = define_table("desk_rollups", {"desk_code": Text(), "operator_code": Text()}, DeskSums._fields)
+desk_rollups = define_table("desk_rollups", {"desk_code": Text()}, DeskSums._fields)
+operator_rollups = define_table("operator_rollups", {"operator_code": Text()}, DeskSums._fields)
 level_rollups = define_table("level_rollups", {"level1_code": Text(), "level2_code": Text()}, Amounts._fields)
 department_rollups = define_table("department_rollups", {"level1_code": Text()}, Amounts._fields)
 
