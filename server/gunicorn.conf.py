@@ -2,8 +2,8 @@
 
 import os
 
-from tillsight.live import MAX_SOCKET_COUNT
 from tillsight.logs import configure_logging
+from tillsight.sockets import MAX_SOCKET_COUNT
 
 HTTP_THREAD_COUNT = 32
 

@@ -3,15 +3,10 @@
 import email
 import email.policy
 import re
-import socket
 
 from aiosmtpd.controller import Controller
 
-
-def find_free_port():
-    with socket.socket() as probe:
-        probe.bind(("127.0.0.1", 0))
-        return probe.getsockname()[1]
+from tests.servers import find_free_port
 
 
 class Mailbox:

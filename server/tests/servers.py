@@ -1,6 +1,7 @@
 """Real processes for the tests of sockets and outages. They listen on loopback ports of their own."""
 
 import os
+import signal
 import socket
 import subprocess
 import sys
@@ -9,8 +10,6 @@ from contextlib import contextmanager
 from pathlib import Path
 
 import requests
-
-from tests.mailbox import find_free_port
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 
@@ -23,19 +22,25 @@ def wait_until(get_result, timeout_seconds=60):
     return result
 
 
+def find_free_port():
+    with socket.socket() as probe:
+        probe.bind(("127.0.0.1", 0))
+        return probe.getsockname()[1]
+
+
 def is_listening(port):
     with socket.socket() as probe:
         return probe.connect_ex(("127.0.0.1", port)) == 0
 
 
 @contextmanager
-def run_process(arguments, environment=None):
+def run_process(arguments, environment=None, stop_signal=signal.SIGKILL):
     environment = {"PATH": os.environ["PATH"]} | (environment or {})
     with subprocess.Popen(arguments, cwd=SERVER_DIRECTORY, env=environment) as process:
         try:
             yield process
         finally:
-            process.terminate()
+            process.send_signal(stop_signal)
 
 
 class ApiClient:
@@ -50,13 +55,17 @@ class ApiClient:
     def post(self, path, **options):
         return requests.post(self.url + path, timeout=20, **options)
 
+    def delete(self, path, **options):
+        return requests.delete(self.url + path, timeout=20, **options)
+
 
 @contextmanager
 def run_api(environment):
     """Run one gunicorn worker with the production configuration."""
     port = find_free_port()
     options = f"--bind 127.0.0.1:{port} --workers 1 --graceful-timeout 1"
-    with run_process([sys.executable, "-m", "gunicorn", *options.split()], environment):
+    # SIGKILL would leave gunicorn's child process running.
+    with run_process([sys.executable, "-m", "gunicorn", *options.split()], environment, signal.SIGTERM):
         wait_until(lambda: is_listening(port))
         yield ApiClient(port)
 

@@ -9,8 +9,7 @@ from sqlalchemy import make_url, select, text, update
 
 from tests.accounts import accept_invitation, invite_user, sign_in
 from tests.factories import generate_email
-from tests.mailbox import find_free_port
-from tests.servers import run_api, run_redis, run_worker, wait_until
+from tests.servers import find_free_port, run_api, run_redis, run_worker, wait_until
 from tillsight.mail.models import OutgoingMail
 
 
@@ -44,12 +43,16 @@ def test_sign_in_and_statistics_work_after_redis_fails(api, admin, admin_headers
     with run_redis(redis_port) as redis:
         sign_in(api, admin.email)
         redis.send_signal(signal_number)
-        try:
-            responses = [sign_in(api, admin.email), api.get("/home", headers=admin_headers)]
-        finally:
-            redis.kill()
+        responses = [sign_in(api, admin.email), api.get("/home", headers=admin_headers)]
 
     assert [response.status_code for response in responses] == [200, 200]
+
+
+def test_change_that_sends_a_live_event_works_while_redis_is_unresponsive(api, admin_headers, shop, redis_port):
+    with run_redis(redis_port) as redis:
+        redis.send_signal(signal.SIGSTOP)
+
+        assert api.delete(f"/admin/pos/{shop.id}", headers=admin_headers).status_code == 200
 
 
 def test_failures_are_limited_without_redis(api, admin):

@@ -65,8 +65,8 @@ def load_redis_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "RATELIMIT_STORAGE_URI": url,
         "RATELIMIT_STORAGE_OPTIONS": {
             "key_prefix": f"{key_prefix}:limits",
-            "socket_connect_timeout": 0.25,
-            "socket_timeout": 0.25,
+            "socket_connect_timeout": 1,
+            "socket_timeout": 1,
         },
         # While Redis is down, each process counts in its own memory.
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,

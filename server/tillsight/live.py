@@ -1,45 +1,22 @@
 """Live updates for signed-in apps, over Socket.IO."""
 
 import logging
-from collections.abc import Iterable
-from threading import BoundedSemaphore
 from urllib.parse import urlsplit
 from uuid import UUID
-from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+from wsgiref.types import WSGIEnvironment
 
 from flask import Flask, current_app
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room
 from socketio import RedisManager
 from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
-from werkzeug.exceptions import ServiceUnavailable
 
 from tillsight.auth.models import UserProfile, UserSession
-from tillsight.auth.sessions import find_session
+from tillsight.auth.sessions import SessionKey, find_session
 from tillsight.database import db
+from tillsight.sockets import SocketLimiter, set_socket_session
 
 logger = logging.getLogger(__name__)
-
-# Per process. Each socket occupies a thread, and gunicorn.conf.py provides more threads than this.
-MAX_SOCKET_COUNT = 250
-
-
-class SocketLimiter:
-    """WSGI middleware that answers 503 to sockets beyond `max_count`, so that threads remain for the other routes."""
-
-    def __init__(self, app: WSGIApplication, max_count: int) -> None:
-        self.app = app
-        self.semaphore = BoundedSemaphore(max_count)
-
-    def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        if not environ["PATH_INFO"].startswith("/socket.io"):
-            return self.app(environ, start_response)
-        if not self.semaphore.acquire(blocking=False):
-            return ServiceUnavailable()(environ, start_response)
-        try:
-            return self.app(environ, start_response)
-        finally:
-            self.semaphore.release()
 
 
 def init_app(app: Flask) -> None:
@@ -54,13 +31,15 @@ def init_app(app: Flask) -> None:
         client_manager=RedisManager(
             app.config["REDIS_URL"],
             channel=f"{app.config['REDIS_KEY_PREFIX']}:live",
-            redis_options={"socket_connect_timeout": 1, "socket_keepalive": True},
+            # socket_timeout limits publishing; the subscriber's blocking read ignores it.
+            redis_options={"socket_connect_timeout": 1, "socket_timeout": 1, "socket_keepalive": True},
         ),
         cors_allowed_origins=is_allowed_origin,
         max_http_buffer_size=4096,
     )
     socketio.on_event("connect", accept_connection)
-    app.wsgi_app = SocketLimiter(app.wsgi_app, MAX_SOCKET_COUNT)  # type: ignore[method-assign]
+    socketio.on_event("disconnect", release_connection)
+    app.wsgi_app = SocketLimiter(app)  # type: ignore[method-assign]
 
 
 def accept_connection(auth: object = None) -> None:
@@ -71,6 +50,12 @@ def accept_connection(auth: object = None) -> None:
     if session.user.disabled:
         raise ConnectionRefusedError("USER_DISABLED")
     join_room(str(session.id))
+    set_socket_session(SessionKey(session.company_id, session.id))
+
+
+def release_connection(reason: str) -> None:
+    """Also runs when a phone stops answering pings, which leaves its TCP connection open."""
+    set_socket_session(None)
 
 
 def notify_feed_updated(company_id: UUID) -> None:

@@ -7,8 +7,7 @@ from sqlalchemy import delete
 from tests.factories import create_shop
 from tests.faults.deployment import Deployment, build_day
 from tests.feed.samples import write_files
-from tests.mailbox import find_free_port
-from tests.servers import run_api, run_redis, run_worker
+from tests.servers import find_free_port, run_api, run_redis, run_worker
 from tillsight.feed.importer import import_directory
 from tillsight.feed.models import FeedImport, UploadChunk
 from tillsight.secret_codes import hash_secret

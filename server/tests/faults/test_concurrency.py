@@ -5,7 +5,6 @@ from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
 import pytest
-import requests
 from sqlalchemy import select
 
 from tests.accounts import sign_in
@@ -112,9 +111,7 @@ def test_shop_deleted_during_an_import_leaves_no_rows(deployment, api, session, 
     with deployment.pause_import() as wait_for_import:
         import_id = deployment.upload_files(add_shop_to_day(200, "B"))
         wait_for_import()
-        requests.delete(
-            f"{api.url}/admin/pos/{pos_id}", headers=deployment.admin_headers, timeout=20
-        ).raise_for_status()
+        api.delete(f"/admin/pos/{pos_id}", headers=deployment.admin_headers).raise_for_status()
 
     assert deployment.wait_for_status(import_id) == "failed"
     assert deployment.get_import(import_id)["errors"][0]["message"] == "The shop was deleted during the import."

@@ -18,10 +18,17 @@ from tests.feed.samples import (
     get_stored_rows,
     write_files,
 )
+from tillsight.feed import partitions
 from tillsight.feed.importer import import_directory
 from tillsight.feed.parsing.csv_file import BATCH_LENGTH
 
 FORMS_WITH_FIELDS = [name for name, form in FILE_FORMS.items() if form.fields]
+
+
+@pytest.fixture(autouse=True)
+def skip_rollups(monkeypatch):
+    """These tests read only the fact tables, and the rollups take most of a small import's time."""
+    monkeypatch.setattr(partitions, "rebuild_rollups", lambda *arguments: None)
 
 
 @pytest.fixture(scope="module")

@@ -1,12 +1,13 @@
 """Sign-in sessions and their tokens."""
 
-from typing import Literal
+from collections.abc import Collection
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 import jwt
 from flask import current_app
 from flask_jwt_extended import create_access_token, create_refresh_token
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, select, tuple_
 
 from tillsight.auth.models import UserProfile, UserSession
 from tillsight.auth.schemas import Tokens
@@ -16,6 +17,11 @@ from tillsight.errors import ApiError
 
 # Built once, because every request runs it.
 SESSION_QUERY = select(UserSession).filter_by(company_id=bindparam("company_id"), id=bindparam("session_id"))
+
+
+class SessionKey(NamedTuple):
+    company_id: UUID
+    session_id: UUID
 
 
 def get_claims(session: UserSession) -> dict[str, str]:
@@ -57,6 +63,15 @@ def find_session(token: str, token_type: Literal["access", "refresh"]) -> UserSe
         return None
     parameters = {"company_id": UUID(claims["company_id"]), "session_id": UUID(claims["session_id"])}
     return db.session.scalar(SESSION_QUERY, parameters)
+
+
+def find_valid_session_keys(keys: Collection[SessionKey]) -> set[SessionKey]:
+    """Return those of `keys` whose session is not revoked and whose user is not disabled."""
+    if not keys:
+        return set()
+    key_columns = (UserSession.company_id, UserSession.id)
+    query = select(*key_columns).join(UserProfile).where(tuple_(*key_columns).in_(list(keys)), ~UserProfile.disabled)
+    return {SessionKey(*row) for row in db.session.execute(query)}
 
 
 def end_session(session: UserSession) -> None:
