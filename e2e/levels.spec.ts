@@ -117,7 +117,7 @@ test('tapping a bar scrolls to a group beyond the rendered rows', async ({ page,
 
   await page.getByTestId('bar-D/D/Loss').click();
 
-  await expect(page.getByTestId('row-D/D/Loss')).toBeInViewport({ timeout: 45_000 });
+  await expect(page.getByTestId('row-D/D/Loss')).toBeInViewport();
 });
 
 /** The index of cached results is written after their rows, so it names only results that are stored completely. */

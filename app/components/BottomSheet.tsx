@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,23 +15,13 @@ interface Props extends PropsWithChildren {
   onClose(): void;
   /** Set it when `children` is a list that scrolls by itself. */
   hasOwnScroll?: boolean;
-  /** Stays visible below the content. */
-  footer?: ReactNode;
 }
 
 /**
  * iOS cannot present a sheet, a date picker or the share sheet while another sheet closes. Render the second one
  * inside the first, or change the first one's content.
  */
-export function BottomSheet({
-  isVisible,
-  title,
-  subtitle,
-  onClose,
-  hasOwnScroll,
-  footer,
-  children,
-}: Props): ReactElement {
+export function BottomSheet({ isVisible, title, subtitle, onClose, hasOwnScroll, children }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -77,7 +67,6 @@ export function BottomSheet({
               {children}
             </ScrollView>
           )}
-          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -112,5 +101,4 @@ const useStyles = createThemedStyles((colors) => ({
   titles: { flex: 1 },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.gap, paddingHorizontal: spacing.page },
-  footer: { paddingTop: spacing.page },
 }));

@@ -4,18 +4,14 @@ import { OptionSheet, type OptionSheetProps } from './OptionSheet';
 import { Pill } from './Pill';
 
 interface Props<Value> extends Pick<OptionSheetProps<Value>, 'title' | 'options' | 'value' | 'onChange'> {
-  /** Defaults to the selected option's label. */
-  label?: string;
-  /** Marks a filter that narrows the figures. */
-  isActive?: boolean;
   testID?: string;
 }
 
 /** A pill that shows the selected option and opens the others in a sheet. It shrinks in a row. */
-export function SelectPill<Value>({ label, isActive, testID, ...sheet }: Props<Value>): ReactElement {
+export function SelectPill<Value>({ testID, ...sheet }: Props<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = sheet.options.find((option) => option.value === sheet.value);
-  const pillLabel = label ?? selectedOption?.label ?? sheet.title;
+  const pillLabel = selectedOption?.sheet.title;
   return (
     <>
       <Pill
@@ -23,7 +19,6 @@ export function SelectPill<Value>({ label, isActive, testID, ...sheet }: Props<V
         label={pillLabel}
         icon={selectedOption?.icon}
         trailingIcon="chevron-down"
-        isActive={isActive}
         onPress={() => setIsOpen(true)}
         style={styles.pill}
         testID={testID}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '@/config/layout';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -7,10 +7,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of everything that can be tapped: a full touch target that dims while pressed. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
+export function Touchable({ role = 'button', style, disabled, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would not announce it as tappable.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '@/device/types';
+import { getFileName } from '@/export/fileNames';
 import { version } from '../../package.json';
 import { createFileStorage, createTokenStorage } from '../testing/storageStandIns';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -13,7 +14,7 @@ const files = createFileStorage(createBrowserStorage('files'));
 async function downloadFile(path: string): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([await files.readFile(path)], { type: 'text/csv' }));
-  link.download = path.slice(path.lastIndexOf('/') + 1);
+  link.download = getFileName(path);
   link.click();
 }
 

@@ -13,7 +13,13 @@ export async function pressText(text: string | RegExp) {
   await flushPendingWork();
 }
 
-export async function pressRole(role: 'button' | 'tab' | 'radio', name: string | RegExp) {
+/** Finds a tab by its label, because its role differs between the platforms. */
+export async function pressTab(name: string) {
+  fireEvent.press(await screen.findByLabelText(name));
+  await flushPendingWork();
+}
+
+export async function pressRole(role: 'button' | 'radio', name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushPendingWork();
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isTransientError } from '@/api/errors';
+import { isTransientError, type ApiError } from '@/api/errors';
 import type { StatisticQuery } from '@/api/useStatistic';
 import { ExportButton, type ExportSource } from '@/export/ExportButton';
 import { useFormat } from '@/format/FormatContext';
@@ -9,7 +9,6 @@ import { translateError } from '@/lang/translateError';
 import { useIsLicenceActive } from '@/store/hooks';
 import { Footnote } from '../Footnote';
 import { MessageState, type MessageStateProps } from '../MessageState';
-import { Notice } from '../Notice';
 import { PosSelector } from '../PosSelector';
 import { Screen, usePageStyle } from '../Screen';
 import type { ScreenHeaderProps } from '../ScreenHeader';
@@ -18,7 +17,9 @@ import { TableList } from '../table/TableList';
 import type { Table } from '../table/useTable';
 import { useRefreshControl } from '../useRefreshControl';
 import { useTimedToast } from '../useTimedToast';
+import { FailureState } from './FailureState';
 import { LicenceState } from './LicenceState';
+import { SavedDataNotice } from './SavedDataNotice';
 
 interface Props extends PropsWithChildren, Omit<ScreenHeaderProps, 'selector' | 'action'> {
   query: StatisticQuery<{ last_sync: string | null }>;
@@ -29,39 +30,41 @@ interface Props extends PropsWithChildren, Omit<ScreenHeaderProps, 'selector' | 
   emptyState?: false | (Partial<MessageStateProps> & Pick<MessageStateProps, 'icon'>);
   /** The screen's main table, which follows `children`. */
   table?: Table;
-  /** Follows the table. */
-  footer?: ReactNode;
   /** The last line of the page. It defaults to the note on VAT. */
   footnote?: string;
   exportSource: ExportSource | undefined;
   hasPosSelector?: boolean;
 }
 
-type ViewState = 'licence' | 'refused' | 'offline' | 'rejected' | 'loading' | 'empty' | 'content';
+type ViewState = 'licence' | 'failure' | 'loading' | 'empty' | 'content';
+
+/** A timeout or a server error, as opposed to a refusal or a missing connection. */
+function isServerFailure(error: ApiError | undefined): boolean {
+  return error !== undefined && error.code !== 'NETWORK' && isTransientError(error);
+}
 
 function getViewState({ query: { data, error }, emptyState }: Props, isLicenceActive: boolean): ViewState {
   if (!isLicenceActive) return 'licence';
-  if (error?.code === 'FORBIDDEN') return 'refused';
   if (data) return emptyState ? 'empty' : 'content';
-  if (error?.code === 'NETWORK') return 'offline';
-  return error && !isTransientError(error) ? 'rejected' : 'loading';
+  // After a server failure the skeleton stays, under the retry toast.
+  return error && !isServerFailure(error) ? 'failure' : 'loading';
 }
 
 /** The layout of every statistic: header, shop selector, export, pull to refresh and all common states. */
 export function StatScreen(props: Props): ReactElement {
   const { title, isPushed, query, controls, emptyState, table, exportSource, hasPosSelector = true } = props;
   const { t } = useTranslation();
-  const { formatInstant, formatLastSync } = useFormat();
+  const { formatLastSync } = useFormat();
   const state = getViewState(props, useIsLicenceActive());
   const refreshControl = useRefreshControl(query.refetch);
   const [exportToast, setExportToast] = useTimedToast();
 
-  const { data, error, fetchedAt, isFetching } = query;
-  const isOffline = error?.code === 'NETWORK';
+  const { data, error, isFetching } = query;
   const hasContent = state === 'content';
   const retry = { label: t('common.retry'), onPress: query.refetch };
-  const isRetryable = error && !isOffline && !isFetching && ['loading', 'empty', 'content'].includes(state);
-  const toast = exportToast ?? (isRetryable ? { message: translateError(t, error), action: retry } : undefined);
+  const retryToast =
+    isServerFailure(error) && !isFetching ? { message: translateError(t, error), action: retry } : undefined;
+  const toast = exportToast ?? retryToast;
   const pageStyle = usePageStyle(toast !== undefined);
 
   const syncLabel = data?.last_sync ? formatLastSync(data.last_sync) : undefined;
@@ -74,30 +77,11 @@ export function StatScreen(props: Props): ReactElement {
   );
 
   function renderBody(): ReactNode {
-    const action = { ...retry, isBusy: isFetching };
     switch (state) {
       case 'licence':
         return <LicenceState />;
-      case 'refused':
-        return (
-          <MessageState
-            icon="lock-outline"
-            title={t('states.refusedTitle')}
-            message={t('states.refused')}
-            action={action}
-          />
-        );
-      case 'offline':
-        return (
-          <MessageState
-            icon="cloud-off-outline"
-            title={t('states.offlineTitle')}
-            message={t('states.offline')}
-            action={action}
-          />
-        );
-      case 'rejected':
-        return <MessageState icon="alert-circle-outline" title={translateError(t, error)} action={action} />;
+      case 'failure':
+        return <FailureState query={query} />;
       case 'loading':
         return <Skeleton blocks={props.skeleton} />;
       case 'empty':
@@ -113,23 +97,9 @@ export function StatScreen(props: Props): ReactElement {
         table={hasContent ? table : undefined}
         contentContainerStyle={pageStyle}
         refreshControl={refreshControl}
-        footer={
-          hasContent && (
-            <>
-              {props.footer}
-              <Footnote>{props.footnote ?? t('common.excludesVat')}</Footnote>
-            </>
-          )
-        }
+        footer={hasContent && <Footnote>{props.footnote ?? t('common.excludesVat')}</Footnote>}
       >
-        {error && data && fetchedAt !== undefined && (
-          <Notice
-            tone="warning"
-            icon={isOffline ? 'cloud-off-outline' : 'history'}
-            message={t(isOffline ? 'states.offlineSaved' : 'states.outdatedSaved', { time: formatInstant(fetchedAt) })}
-            action={isOffline ? retry : undefined}
-          />
-        )}
+        <SavedDataNotice query={query} />
         {isLicensed && controls && <View style={styles.controls}>{controls}</View>}
         {renderBody()}
       </TableList>

@@ -83,6 +83,8 @@ export function TableList({ table, footer, children, ...listProps }: Props): Rea
       }
       stickyHeaderIndices={table && STICKY_INDICES}
       initialNumToRender={16}
+      // Larger batches reach a distant row in fewer attempts.
+      maxToRenderPerBatch={revealedRow ? 60 : 10}
       windowSize={11}
       // Clipping detaches the sticky header on Android.
       removeClippedSubviews={false}

@@ -1,5 +1,6 @@
 import { copyFile, mkdir } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import { getFileName } from '@/export/fileNames';
 import { deleteIfExists, resolvePath, SHARE_DIRECTORY, toFileUrl } from './fileSystem';
 
 /**
@@ -7,7 +8,7 @@ import { deleteIfExists, resolvePath, SHARE_DIRECTORY, toFileUrl } from './fileS
  * The copy outlives the call, because the receiving app reads it later.
  */
 export async function shareFile(path: string): Promise<void> {
-  const copyPath = `${SHARE_DIRECTORY}/${path.slice(path.lastIndexOf('/') + 1)}`;
+  const copyPath = `${SHARE_DIRECTORY}/${getFileName(path)}`;
   await mkdir(SHARE_DIRECTORY);
   await deleteIfExists(copyPath);
   await copyFile(resolvePath(path), copyPath);

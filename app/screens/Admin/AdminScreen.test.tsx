@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { loadFixture, replyWithError } from '@testing/mockServer';
-import { createTestApp, pressRole, pressText } from '@testing/renderApp';
+import { createTestApp, pressRole, pressTab, pressText } from '@testing/renderApp';
 
 async function openAdmin(userOverrides = {}) {
   const app = createTestApp();
   const user = { ...loadFixture('admin-users').users[0], id: 'user', email: 'user@example.com', role: 'manager' };
   app.server.on('/admin/users', { body: { users: [{ ...user, ...userOverrides }] } });
   await app.signIn();
-  await pressRole('tab', 'More');
+  await pressTab('More');
   await pressText('Admin');
   return app;
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { format } from '@testing/formatting';
 import { loadFixture, replyWithError, type Reply } from '@testing/mockServer';
-import { createTestApp, pressRole } from '@testing/renderApp';
+import { createTestApp, pressRole, pressTab } from '@testing/renderApp';
 import { buildHeatMapModel } from './heatMapModel';
 import { getSlotCell } from './timeSlots';
 
@@ -55,7 +55,7 @@ describe('the desk sheet', () => {
     const body = { ...data, shops: data.shops.slice(0, 1), desks: [desk] };
     app.server.on('/stats/cash-desks', ({ params }) => ('desk' in params ? deskReply : { body }));
     await app.signIn();
-    await pressRole('tab', 'Cash desks');
+    await pressTab('Cash desks');
     await pressRole('button', deskName);
     return app;
   }

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { useStatistic } from '@/api/useStatistic';
 import { BottomSheet } from '@/components/BottomSheet';
-import { MessageState } from '@/components/MessageState';
-import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
+import { FailureState } from '@/components/stat/FailureState';
+import { SavedDataNotice } from '@/components/stat/SavedDataNotice';
 import { useFormat } from '@/format/FormatContext';
 import type { PeriodSelection } from '@/format/periods';
-import { translateError } from '@/lang/translateError';
 import { DeskDetail } from './DeskDetail';
 import { formatCodeName } from './deskFigures';
 
@@ -23,43 +22,20 @@ interface Props {
 /** Requests one desk's detail. A toast would be hidden behind the sheet, so errors are shown in it. */
 export function DeskSheet({ desk, selection, resolved, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant, formatRange } = useFormat();
+  const { formatRange } = useFormat();
   const params = { ...selection, pos: desk.pos_id, desk: desk.desk_code };
-  const { data, error, fetchedAt, isFetching, refetch } = useStatistic('/stats/cash-desks', params);
+  const query = useStatistic('/stats/cash-desks', params);
+  const { data, error } = query;
 
   const { period, previous_period: previousPeriod } = data ?? resolved;
   const dates = `${formatRange(period)} ${t('common.versus', { value: formatRange(previousPeriod) })}`;
-  const isOffline = error?.code === 'NETWORK';
-  const retry = { label: t('common.retry'), onPress: refetch };
 
   function renderBody(): ReactElement {
-    if (data) {
-      return (
-        <DeskDetail data={data}>
-          {error && fetchedAt !== undefined && (
-            <Notice
-              tone="warning"
-              icon={isOffline ? 'cloud-off-outline' : 'history'}
-              message={t(isOffline ? 'states.offlineSaved' : 'states.outdatedSaved', {
-                time: formatInstant(fetchedAt),
-              })}
-              action={retry}
-            />
-          )}
-        </DeskDetail>
-      );
-    }
-    if (!error) return <Skeleton blocks={['tiles', 'chart', 'rows']} />;
-    const action = { ...retry, isBusy: isFetching };
-    return isOffline ? (
-      <MessageState
-        icon="cloud-off-outline"
-        title={t('states.offlineTitle')}
-        message={t('states.offline')}
-        action={action}
-      />
-    ) : (
-      <MessageState icon="alert-circle-outline" title={translateError(t, error)} action={action} />
+    if (!data) return error ? <FailureState query={query} /> : <Skeleton blocks={['tiles', 'chart', 'rows']} />;
+    return (
+      <DeskDetail data={data}>
+        <SavedDataNotice query={query} />
+      </DeskDetail>
     );
   }
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { loadFixture } from '@testing/mockServer';
-import { createTestApp, pressRole, pressText, submitSignIn } from '@testing/renderApp';
+import { createTestApp, pressRole, pressTab, pressText, submitSignIn } from '@testing/renderApp';
 
 const FILE_NAME = 'home_company_2026-11-18_2026-11-19.csv';
 const DIRECTORY = `exports/${loadFixture('me').id}`;
@@ -9,7 +9,7 @@ async function exportHome(exportCount = 1) {
   const app = createTestApp();
   await app.signIn();
   for (let index = 0; index < exportCount; index += 1) await pressRole('button', 'Export');
-  await pressRole('tab', 'More');
+  await pressTab('More');
   return app;
 }
 
@@ -65,6 +65,6 @@ test('a manager who signs in after the owner sees none of the owner’s figures 
   await submitSignIn();
 
   expect(screen.getByText('Offline – no saved data')).toBeOnTheScreen();
-  await pressRole('tab', 'More');
+  await pressTab('More');
   expect(screen.getByText('No saved files')).toBeOnTheScreen();
 });

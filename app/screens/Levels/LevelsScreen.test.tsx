@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestApp, pressRole } from '@testing/renderApp';
+import { createTestApp, pressRole, pressTab } from '@testing/renderApp';
 
 const FRESH_FISH_ROW = 'row-20/20/205';
 
@@ -20,7 +20,7 @@ test('the same attention item reveals its group a second time', async () => {
   await pressRole('button', /Fresh fish sold below cost/);
   fireEvent.press(screen.getByTestId('row-20'));
   expect(screen.queryByTestId(FRESH_FISH_ROW)).toBeNull();
-  await pressRole('tab', 'Home');
+  await pressTab('Home');
 
   await pressRole('button', /Fresh fish sold below cost/);
 
@@ -29,7 +29,7 @@ test('the same attention item reveals its group a second time', async () => {
 
 test("tapping the remainder's bar shows the next movers", async () => {
   await createTestApp().signIn();
-  await pressRole('tab', 'Margins');
+  await pressTab('Margins');
 
   await pressRole('button', /^2 more/);
 
@@ -39,7 +39,7 @@ test("tapping the remainder's bar shows the next movers", async () => {
 test('a period that ends today says that today is incomplete', async () => {
   await createTestApp().signIn();
 
-  await pressRole('tab', 'Margins');
+  await pressTab('Margins');
 
   expect(screen.getByText(/^Today is incomplete/)).toBeOnTheScreen();
 });
