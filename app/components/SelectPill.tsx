@@ -11,7 +11,7 @@ interface Props<Value> extends Pick<OptionSheetProps<Value>, 'title' | 'options'
 export function SelectPill<Value>({ testID, ...sheet }: Props<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = sheet.options.find((option) => option.value === sheet.value);
-  const pillLabel = selectedOption?.sheet.title;
+  const pillLabel = selectedOption?.label ?? sheet.title;
   return (
     <>
       <Pill
