@@ -23,7 +23,7 @@ def test_import_of_a_killed_worker_is_finished_by_the_next(deployment, worker, p
         import_id = deployment.upload_files(build_day(200))
         wait_for_import()
         worker.kill()
-        worker.wait()
+        worker.join()
     assert deployment.get_revenues() == [100, 100]
 
     with run_worker(process_environment):
@@ -36,8 +36,9 @@ def test_stopped_worker_finishes_its_import(deployment, worker):
         deployment.upload_files(build_day(200))
         wait_for_import()
         worker.terminate()
-    worker.wait(timeout=60)
+    worker.join(timeout=60)
 
+    assert worker.exitcode == 0
     assert deployment.get_revenues() == [200, 200]
 
 
