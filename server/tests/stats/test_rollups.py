@@ -37,7 +37,8 @@ def test_migration_fills_rollups_from_stored_facts(session, uploads):
         with Operations.context(MigrationContext.configure(session.connection())):
             for revision in revisions:
                 revision.module.downgrade()
-            revisions[-1].module.upgrade()
+            for revision in reversed(revisions):
+                revision.module.upgrade()
         assert read_rollups(session, company_id) == expected
     finally:
         session.rollback()

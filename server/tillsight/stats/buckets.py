@@ -3,9 +3,10 @@
 import datetime as dt
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Any, Generic
+from typing import Generic
 
-from tillsight.schemas import Schema
+from typing_extensions import TypedDict
+
 from tillsight.stats.periods import ONE_DAY, ComparedPeriods, Period, PeriodMode
 from tillsight.stats.rollups.reader import read_sums, read_totals
 from tillsight.stats.rollups.sources import SALES, SALES_BY_HOUR
@@ -21,7 +22,7 @@ class Granularity(StrEnum):
     month = "month"
 
 
-class BucketDates(Schema):
+class BucketDates(TypedDict):
     """`date` is the bucket's first day. `previous_date` is null on 29 February, which has no counterpart."""
 
     date: dt.date
@@ -41,8 +42,7 @@ class Bucket(Generic[Sums]):
     def previous_date(self) -> dt.date | None:
         return self.periods.previous.start if self.periods.previous.day_count else None
 
-    def get_date_fields(self) -> dict[str, Any]:
-        """Return the fields of `BucketDates`."""
+    def get_dates(self) -> BucketDates:
         dates = self.periods.current
         return {"date": dates.start, "end_date": dates.end, "previous_date": self.previous_date, "hour": self.hour}
 

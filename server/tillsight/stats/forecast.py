@@ -133,7 +133,7 @@ def build_days(scope: StatsScope, run_rates: list[RunRate], *, has_forecast: boo
 def build_shop(today: dt.date, rate: RunRate) -> ForecastShop:
     shop = rate.status.shop
     return ForecastShop(
-        **dict(run_rate.build_figures(today, [rate])),
+        **run_rate.build_figures(today, [rate]),
         pos_id=shop.id,
         code=shop.code,
         name=shop.name,
@@ -142,10 +142,10 @@ def build_shop(today: dt.date, rate: RunRate) -> ForecastShop:
 
 
 def build_pace(summary: ForecastSummary) -> ForecastPace:
-    remaining_open_days = summary.total_open_days - summary.elapsed_open_days
-    required_revenue = max(summary.previous_revenue - summary.month_to_date_revenue, ZERO)
+    remaining_open_days = summary["total_open_days"] - summary["elapsed_open_days"]
+    required_revenue = max(summary["previous_revenue"] - summary["month_to_date_revenue"], ZERO)
     return ForecastPace(
-        average_daily_revenue=calculate_ratio(summary.month_to_date_revenue, summary.elapsed_open_days),
+        average_daily_revenue=calculate_ratio(summary["month_to_date_revenue"], summary["elapsed_open_days"]),
         remaining_open_days=remaining_open_days,
         required_revenue=required_revenue,
         required_daily_revenue=calculate_ratio(required_revenue, remaining_open_days),
@@ -176,6 +176,6 @@ def build_seasonal_estimate(
     revenue = convert_fraction(Fraction(completed_revenue) + remainder)
     return SeasonalEstimate(
         revenue=revenue,
-        revenue_delta_percent=calculate_delta_percent(revenue, summary.previous_revenue),
+        revenue_delta_percent=calculate_delta_percent(revenue, summary["previous_revenue"]),
         trend_percent=calculate_delta_percent(trend, previous_trend),
     )

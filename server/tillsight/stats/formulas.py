@@ -1,5 +1,6 @@
 """The formulas that several statistics share. None stands for a figure that has no value."""
 
+from collections.abc import Iterable
 from decimal import Decimal, DefaultContext, getcontext
 from fractions import Fraction
 
@@ -12,6 +13,8 @@ RATIO_SCALE = Decimal(10**6)
 PERCENT_SCALE = 100 * RATIO_SCALE
 
 Number = Decimal | int
+# A numerator and its denominator.
+Quotient = tuple[Decimal, int]
 
 
 def divide_truncated(numerator: Number, denominator: Number, scale: Decimal = RATIO_SCALE) -> Decimal:
@@ -51,6 +54,16 @@ def calculate_average_delta_percent(
         return None
     sign = 1 if count * previous_count > 0 else -1
     return calculate_delta_percent(total * (sign * previous_count), previous_total * (sign * count))
+
+
+def add_quotients(quotients: Iterable[Quotient]) -> Fraction:
+    """Return the exact sum of `quotients`, leaving out those whose denominator is zero."""
+    # Fractions are slow, and shops mostly share their denominator, such as a number of days.
+    numerators: dict[int, Decimal] = {}
+    for numerator, denominator in quotients:
+        if denominator:
+            numerators[denominator] = numerators.get(denominator, ZERO) + numerator
+    return sum((Fraction(numerator) / denominator for denominator, numerator in numerators.items()), Fraction())
 
 
 def convert_fraction(value: Fraction) -> Decimal:

@@ -7,7 +7,7 @@ from uuid import UUID
 from tillsight.schemas import Schema
 from tillsight.stats import run_rate
 from tillsight.stats.buckets import Granularity, read_buckets
-from tillsight.stats.comparison import calculate_comparison_fields
+from tillsight.stats.comparison import build_comparison
 from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_percent
 from tillsight.stats.intraday import build_intraday_comparison, find_cutoff, read_intraday_shop_amounts
 from tillsight.stats.merchandise.attention import AttentionItem, list_attention_items
@@ -90,7 +90,7 @@ def build_home(scope: StatsScope) -> HomeResponse:
 def build_day(periods: ComparedPeriods, shop_amounts: list[dict[Key, Amounts]]) -> DayComparison:
     current, previous = add_period_sums(Amounts, shop_amounts)
     return DayComparison(
-        **calculate_comparison_fields(*current, *previous),
+        **build_comparison(*current, *previous),
         date=periods.current.start,
         previous_date=periods.previous.start,
     )

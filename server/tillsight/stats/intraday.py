@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from tillsight.stats.comparison import calculate_comparison_fields
+from tillsight.stats.comparison import build_comparison
 from tillsight.stats.periods import ComparedPeriods, Period
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums, read_totals
 from tillsight.stats.rollups.sources import SALES_BY_HOUR, Source
@@ -65,4 +65,4 @@ def read_intraday_shop_amounts(
 
 
 def build_intraday_comparison(cutoff: Cutoff, current: Amounts, previous: Amounts) -> IntradayComparison:
-    return IntradayComparison(**calculate_comparison_fields(*current, *previous), cutoff_hour=cutoff.hour)
+    return IntradayComparison(**build_comparison(*current, *previous), cutoff_hour=cutoff.hour)

@@ -2,11 +2,13 @@
 
 from decimal import Decimal
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
+from typing_extensions import TypedDict
+
 from tillsight.errors import ApiError
-from tillsight.stats.comparison import build_comparison, calculate_comparison_fields
+from tillsight.stats.comparison import build_comparison
+from tillsight.stats.formulas import ZERO
 from tillsight.stats.rollups.level_names import load_level_names
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
 from tillsight.stats.rollups.sources import SALES_BY_DEPARTMENT, SALES_BY_LEVEL
@@ -35,14 +37,20 @@ class LevelsQuery(PeriodQuery):
     level2: Level | None = None
 
 
-class LevelRow(Comparison):
-    """Unassigned has an empty `code` and a null `name`. Only shops have a `pos_id`, and only groups a department."""
-
+class LevelLabel(TypedDict):
     code: str
     name: str | None
-    pos_id: UUID | None = None
-    department_code: str | None = None
-    department_name: str | None = None
+    pos_id: UUID | None
+    department_code: str | None
+    department_name: str | None
+
+
+EMPTY_LABEL = LevelLabel(code="", name=None, pos_id=None, department_code=None, department_name=None)
+
+
+class LevelRow(Comparison, LevelLabel):
+    """Unassigned has an empty `code` and a null `name`. Only shops have a `pos_id`, and only groups a department."""
+
     margin_difference: Decimal
 
 
@@ -75,64 +83,65 @@ def build_levels(scope: StatsScope, query: LevelsQuery) -> LevelsResponse:
     sums = read_sums(source, Amounts, scope, periods, columns)
     parent_key_length = len(LEVEL_COLUMNS[level1])
     parent_sums = [regroup_sums(Amounts, side, parent_key_length) for side in sums]
-    parent_rows = build_rows(*parent_sums)
-    child_rows = build_rows(*sums) if level2 else {}
+    parent_keys = sort_keys(*parent_sums)
+    child_keys = sort_keys(*sums) if level2 else []
 
     child_key_start = -len(LEVEL_COLUMNS[level2 or level1])
-    keys_by_level = {level1: set(parent_rows)}
+    keys_by_level = {level1: set(parent_keys)}
     if level2:
-        keys_by_level[level2] = {key[child_key_start:] for key in child_rows}
+        keys_by_level[level2] = {key[child_key_start:] for key in child_keys}
     labels = load_labels(scope, keys_by_level)
-    for key, row in parent_rows.items():
-        row.update(labels[key], children=[])
-    for key, row in child_rows.items():
-        row.update(labels[key[child_key_start:]])
-        parent_rows[key[:parent_key_length]]["children"].append(row)
+    rows = {key: LevelParentRow(**build_row(labels[key], key, *parent_sums), children=[]) for key in parent_keys}
+    for key in child_keys:
+        rows[key[:parent_key_length]]["children"].append(build_row(labels[key[child_key_start:]], key, *sums))
 
     total, previous_total = add_period_sums(Amounts, parent_sums)
     totals = build_comparison(*total, *previous_total)
-    return LevelsResponse(
+    return LevelsResponse.model_construct(
         **get_period_response_fields(scope, periods),
         level1=level1,
         level2=level2,
         totals=totals,
-        margin_difference=totals.current.margin - totals.previous.margin,
+        margin_difference=calculate_margin_difference(totals),
         is_today_incomplete=periods.current.end == scope.today,
         coverage=build_coverage(scope, load_statuses_if_running(scope, "level_sales", periods.current)),
-        rows=list(parent_rows.values()),
+        rows=list(rows.values()),
     )
 
 
-def build_rows(current: dict[Key, Amounts], previous: dict[Key, Amounts]) -> dict[Key, dict[str, Any]]:
-    """Return the figures of `LevelRow` for each key, in descending order of revenue.
-
-    The rows stay dictionaries, because validating them in one call is faster than constructing each.
-    """
-    current = dict.fromkeys(previous, NO_AMOUNTS) | current
-    rows = {}
-    for key in sorted(sorted(current), key=lambda key: current[key].revenue, reverse=True):
-        row = rows[key] = calculate_comparison_fields(*current[key], *previous.get(key, NO_AMOUNTS))
-        row["margin_difference"] = row["current"]["margin"] - row["previous"]["margin"]
-    return rows
+def sort_keys(current: dict[Key, Amounts], previous: dict[Key, Amounts]) -> list[Key]:
+    """Return the keys of both periods in descending order of current revenue, and ties in ascending order."""
+    revenues = dict.fromkeys(previous, ZERO) | {key: amounts.revenue for key, amounts in current.items()}
+    return sorted(sorted(revenues), key=revenues.__getitem__, reverse=True)
 
 
-def load_labels(scope: StatsScope, keys_by_level: dict[Level, set[Key]]) -> dict[Key, dict[str, Any]]:
-    """Return the identifying fields of `LevelRow` for each shop, department and group key."""
-    labels: dict[Key, dict[str, Any]] = {}
+def build_row(label: LevelLabel, key: Key, current: dict[Key, Amounts], previous: dict[Key, Amounts]) -> LevelRow:
+    comparison = build_comparison(*current.get(key, NO_AMOUNTS), *previous.get(key, NO_AMOUNTS))
+    return {**comparison, **label, "margin_difference": calculate_margin_difference(comparison)}
+
+
+def calculate_margin_difference(comparison: Comparison) -> Decimal:
+    return comparison["current"]["margin"] - comparison["previous"]["margin"]
+
+
+def load_labels(scope: StatsScope, keys_by_level: dict[Level, set[Key]]) -> dict[Key, LevelLabel]:
+    """Return the label of each shop, department and group key."""
+    labels: dict[Key, LevelLabel] = {}
     for key in keys_by_level.get(Level.pos, ()):
         shop = scope.shops[key[0]]
-        labels[key] = {"code": shop.code, "name": shop.name, "pos_id": shop.id}
+        labels[key] = {**EMPTY_LABEL, "code": shop.code, "name": shop.name, "pos_id": shop.id}
 
     department_keys = keys_by_level.get(Level.department, set())
     group_keys = keys_by_level.get(Level.group, set())
     names = load_level_names(scope, {key[0] for key in department_keys | group_keys})
     for key in department_keys:
-        labels[key] = {"code": key[0], "name": names.get(key, key[0])}
+        labels[key] = {**EMPTY_LABEL, "code": key[0], "name": names.get(key, key[0])}
     for key in group_keys:
         department_code, code = key
         labels[key] = {
             "code": code,
             "name": names.get(key, code) if code else None,
+            "pos_id": None,
             "department_code": department_code,
             "department_name": names.get((department_code,), department_code),
         }

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum
+from functools import lru_cache
 
 from dateutil.relativedelta import relativedelta
 
@@ -99,5 +100,6 @@ def add_comparison(period: Period, *, by_calendar: bool) -> ComparedPeriods:
     return ComparedPeriods(period, Period(period.start - shift, period.end - shift))
 
 
+@lru_cache
 def get_whole_month(day: date) -> Period:
     return Period(day.replace(day=1), day.replace(day=monthrange(day.year, day.month)[1]))

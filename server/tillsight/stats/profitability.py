@@ -1,7 +1,7 @@
 """Profitability by period."""
 
 from tillsight.stats.buckets import BucketDates, Granularity, add_buckets, choose_granularity, read_buckets
-from tillsight.stats.comparison import build_comparison, calculate_comparison_fields
+from tillsight.stats.comparison import build_comparison
 from tillsight.stats.intraday import build_intraday_comparison, find_cutoff, read_intraday_totals
 from tillsight.stats.rollups.sums import Amounts
 from tillsight.stats.schemas import (
@@ -47,9 +47,7 @@ def build_profitability(scope: StatsScope, query: PeriodQuery) -> ProfitabilityR
         coverage=build_coverage(scope, statuses),
         granularity=granularity,
         buckets=[
-            ProfitabilityBucket(
-                **bucket.get_date_fields(), **calculate_comparison_fields(*bucket.current, *bucket.previous)
-            )
+            ProfitabilityBucket(**bucket.get_dates(), **build_comparison(*bucket.current, *bucket.previous))
             for bucket in buckets
         ],
     )

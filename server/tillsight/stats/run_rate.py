@@ -3,10 +3,10 @@
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from fractions import Fraction
 
-from tillsight.schemas import Schema
-from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_percent, convert_fraction
+from typing_extensions import TypedDict
+
+from tillsight.stats.formulas import ZERO, add_quotients, calculate_delta_percent, calculate_percent, convert_fraction
 from tillsight.stats.periods import CALENDAR_YEAR, ComparedPeriods, Period, get_whole_month
 from tillsight.stats.rollups.sums import Amounts, Key
 from tillsight.stats.schemas import DateRange
@@ -14,7 +14,7 @@ from tillsight.stats.scope import StatsScope
 from tillsight.stats.shop_status import ShopStatus
 
 
-class ForecastFigures(Schema):
+class ForecastFigures(TypedDict):
     """`previous_revenue` is last year's whole month. A day is open when at least one of the shops is."""
 
     revenue: Decimal
@@ -68,14 +68,13 @@ def build_run_rates(
 
 def project_revenue(run_rates: list[RunRate], end: date) -> Decimal:
     """Return the cumulative revenue expected by `end`. A shop with no open day elapsed adds its revenue so far."""
-    # Shops with the same calendar share one exact division.
-    revenue_by_ratio: dict[tuple[int, int], Decimal] = {}
-    for run_rate in run_rates:
-        open_day_count = run_rate.status.count_open_days(end)
-        ratio = (open_day_count, run_rate.elapsed_open_days) if run_rate.elapsed_open_days else (1, 1)
-        revenue_by_ratio[ratio] = revenue_by_ratio.get(ratio, ZERO) + run_rate.month_to_date_revenue
-    projections = (Fraction(revenue) * Fraction(*ratio) for ratio, revenue in revenue_by_ratio.items())
-    return convert_fraction(sum(projections, Fraction()))
+    projections = (
+        (rate.month_to_date_revenue * rate.status.count_open_days(end), rate.elapsed_open_days)
+        if rate.elapsed_open_days
+        else (rate.month_to_date_revenue, 1)
+        for rate in run_rates
+    )
+    return convert_fraction(add_quotients(projections))
 
 
 def get_open_days(run_rates: list[RunRate]) -> set[int]:
@@ -108,7 +107,7 @@ def build_summary(scope: StatsScope, run_rates: list[RunRate]) -> ForecastSummar
         return None
     months = get_forecast_months(scope.today)
     return ForecastSummary(
-        **dict(build_figures(scope.today, run_rates)),
+        **build_figures(scope.today, run_rates),
         period=DateRange.from_period(months.current),
         previous_period=DateRange.from_period(months.previous),
     )

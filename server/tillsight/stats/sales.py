@@ -92,7 +92,7 @@ def build_sales(scope: StatsScope, query: PeriodQuery) -> SalesResponse:
         granularity=granularity,
         buckets=[
             SalesBucket(
-                **bucket.get_date_fields(),
+                **bucket.get_dates(),
                 receipt_revenue=bucket.current.receipt_revenue,
                 invoice_revenue=bucket.current.invoice_revenue,
                 delivery_note_revenue=bucket.current.delivery_note_revenue,

@@ -1,4 +1,8 @@
-"""The query parameters and response parts that several statistics share."""
+"""The query parameters and response parts that several statistics share.
+
+Figures that a response can repeat hundreds of times are typed dictionaries, and such a response is made with
+`model_construct`: validating the rows would take half as long as calculating them.
+"""
 
 from datetime import date, datetime
 from decimal import Decimal
@@ -6,6 +10,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
+from typing_extensions import TypedDict
 
 from tillsight.schemas import Schema
 from tillsight.stats.periods import DEFAULT_MODE, ComparedPeriods, Period, PeriodMode, resolve_periods
@@ -45,14 +50,14 @@ class DateRange(Schema):
         return cls(start=period.start, end=period.end)
 
 
-class ProfitabilityMetrics(Schema):
+class ProfitabilityMetrics(TypedDict):
     revenue: Decimal
     cost: Decimal
     margin: Decimal
     margin_percent: Decimal | None
 
 
-class Comparison(Schema):
+class Comparison(TypedDict):
     current: ProfitabilityMetrics
     previous: ProfitabilityMetrics
     revenue_delta_percent: Decimal | None

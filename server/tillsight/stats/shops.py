@@ -4,7 +4,7 @@ from collections.abc import Collection
 from decimal import Decimal
 from uuid import UUID
 
-from tillsight.stats.comparison import build_comparison, calculate_comparison_fields
+from tillsight.stats.comparison import build_comparison
 from tillsight.stats.formulas import calculate_percent
 from tillsight.stats.intraday import build_intraday_comparison, find_cutoff, read_intraday_shop_amounts
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
@@ -74,7 +74,7 @@ def build_shops(scope: StatsScope, query: DatesQuery) -> ShopsResponse:
         current, previous = (side.get(key, Amounts()) for side in amounts)
         rows.append(
             ShopRow(
-                **calculate_comparison_fields(*current, *previous),
+                **build_comparison(*current, *previous),
                 pos_id=shop.id,
                 code=shop.code,
                 name=shop.name,
@@ -82,7 +82,7 @@ def build_shops(scope: StatsScope, query: DatesQuery) -> ShopsResponse:
                 is_like_for_like=key in like_for_like_keys,
                 has_reported=statuses[index].has_reported if statuses else None,
                 revenue_share_percent=calculate_percent(current.revenue, total.revenue),
-                margin_share_percent=calculate_percent(current.revenue - current.cost, totals.current.margin),
+                margin_share_percent=calculate_percent(current.revenue - current.cost, totals["current"]["margin"]),
                 intraday_comparison=compare_intraday([key]),
             )
         )
@@ -91,18 +91,18 @@ def build_shops(scope: StatsScope, query: DatesQuery) -> ShopsResponse:
     if like_for_like_keys:
         current, previous = add_shops(amounts, like_for_like_keys)
         like_for_like = LikeForLike(
-            **calculate_comparison_fields(*current, *previous),
+            **build_comparison(*current, *previous),
             shop_count=len(like_for_like_keys),
             intraday_comparison=compare_intraday(like_for_like_keys),
         )
 
-    return ShopsResponse(
+    return ShopsResponse.model_construct(
         **get_period_response_fields(scope, periods),
         totals=totals,
         intraday_comparison=compare_intraday(selling_keys),
         like_for_like=like_for_like,
         coverage=build_coverage(scope, statuses),
-        rows=sorted(rows, key=lambda row: row.current.revenue, reverse=True),
+        rows=sorted(rows, key=lambda row: row["current"]["revenue"], reverse=True),
     )
 
 

@@ -21,7 +21,7 @@ blueprint = APIBlueprint("stats", __name__)
 
 def serialize_response(body: Schema) -> Response:
     """Write JSON directly. `output` would first convert `body` to dictionaries, which takes three times as long."""
-    return Response(body.model_dump_json(by_alias=True), mimetype="application/json")
+    return Response(body.model_dump_json(by_alias=True, warnings="error"), mimetype="application/json")
 
 
 @blueprint.get("/home")

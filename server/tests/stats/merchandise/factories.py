@@ -7,7 +7,7 @@ from uuid import uuid4
 from tests.factories import NOW, TODAY, save_row
 from tillsight.database import db
 from tillsight.feed.facts import FeedPartition, Flyer, FlyerSale, Guarantee, InventoryCount, StockMonth
-from tillsight.stats.merchandise.rollups import rebuild_merchandise_rollups
+from tillsight.stats.rollups import rebuild_rollups
 
 NOVEMBER = date(2026, 11, 1)
 
@@ -16,7 +16,7 @@ def report_partition(shop, dataset, day, group_code=""):
     key = {"company_id": shop.company_id, "dataset": dataset, "pos_id": shop.id, "date": day, "group_code": group_code}
     db.session.merge(FeedPartition(**key, extracted_at=NOW))
     db.session.flush()
-    rebuild_merchandise_rollups(shop.company_id, dataset, [(shop.id, day)])
+    rebuild_rollups(shop.company_id, dataset, [(shop.id, day)])
     db.session.commit()
 
 

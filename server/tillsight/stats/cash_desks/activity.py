@@ -1,12 +1,19 @@
 """The cash desks response: totals and the rows of shops, desks and operators."""
 
 import re
-from decimal import Decimal
+from collections.abc import Iterator
 from functools import lru_cache
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
 from tillsight.errors import ApiError
-from tillsight.stats.cash_desks.schemas import CashDesksQuery, CashDesksResponse, DeskComparison, DeskIntradayComparison
+from tillsight.stats.cash_desks.schemas import (
+    CashDesksQuery,
+    CashDesksResponse,
+    DeskComparison,
+    DeskIntradayComparison,
+    DeskMetrics,
+    DeskShopRow,
+)
 from tillsight.stats.cash_desks.time_slots import build_heat_map, build_time_slots, find_peak_hour
 from tillsight.stats.formulas import (
     ZERO,
@@ -41,7 +48,7 @@ def build_cash_desks(scope: StatsScope, query: CashDesksQuery) -> CashDesksRespo
     operator_sums = read_sums(sources.by_operator, DeskSums, scope, periods, (SHOP_INDEX, "operator_code"))
     shop_sums = [regroup_sums(DeskSums, side, key_length=1) for side in desk_sums]
     total_sums = add_period_sums(DeskSums, shop_sums)
-    totals = DeskComparison(**calculate_desk_comparison_fields(*total_sums))
+    totals = build_desk_comparison(*total_sums)
 
     hour_sums = read_sums(sources.by_hour, ReceiptSums, scope, periods, ("hour", "weekday"))
     time_slots = build_time_slots(*hour_sums)
@@ -50,18 +57,16 @@ def build_cash_desks(scope: StatsScope, query: CashDesksQuery) -> CashDesksRespo
     intraday_comparison = None
     if cutoff := find_cutoff(periods, statuses):
         intraday_sums = read_intraday_totals(DeskSums, scope, cutoff, total_sums, sources.by_hour)
-        intraday_comparison = DeskIntradayComparison(
-            **calculate_desk_comparison_fields(*intraday_sums), cutoff_hour=cutoff.hour
-        )
+        intraday_comparison = DeskIntradayComparison(**build_desk_comparison(*intraday_sums), cutoff_hour=cutoff.hour)
 
-    return CashDesksResponse(
+    return CashDesksResponse.model_construct(
         **get_period_response_fields(scope, periods),
         totals=totals,
         intraday_comparison=intraday_comparison,
         coverage=build_coverage(scope, statuses),
-        shops=list_rows(scope, totals.total_revenue, shop_sums),
-        desks=list_rows(scope, totals.total_revenue, desk_sums, "desk_code"),
-        operators=list_rows(scope, totals.total_revenue, operator_sums, "operator_code"),
+        shops=[row for _, row in iterate_rows(scope, totals, shop_sums)],
+        desks=[{**row, "desk_code": code} for (_, code), row in iterate_rows(scope, totals, desk_sums)],
+        operators=[{**row, "operator_code": code} for (_, code), row in iterate_rows(scope, totals, operator_sums)],
         time_slots=time_slots,
         peak_hour=find_peak_hour(time_slots, "receipt_count"),
         peak_revenue_hour=find_peak_hour(time_slots, "receipt_revenue"),
@@ -81,27 +86,22 @@ def choose_sources(scope: StatsScope, desk_code: str | None) -> DeskSources:
     return DeskSources(by_desk=rollup, by_operator=facts, by_hour=facts, by_day=rollup)
 
 
-def list_rows(
-    scope: StatsScope, total_revenue: Decimal, sums: list[dict[Key, DeskSums]], code_field: str | None = None
-) -> list[dict[str, Any]]:
-    """Return the fields of each `DeskShopRow`. A key of `sums` is a shop index and, with `code_field`, its value."""
+def iterate_rows(
+    scope: StatsScope, totals: DeskComparison, sums: list[dict[Key, DeskSums]]
+) -> Iterator[tuple[Key, DeskShopRow]]:
+    """Yield each key of the current and previous `sums`, a shop index and any code, with its row."""
     current, previous = sums
-    rows = []
-    for key in sorted(current.keys() | previous.keys(), key=get_sort_key if code_field else None):
+    for key in sorted(current.keys() | previous.keys(), key=get_sort_key):
         shop = scope.shops[key[0]]
-        row = calculate_desk_comparison_fields(current.get(key, NO_SUMS), previous.get(key, NO_SUMS))
-        share_percent = calculate_percent(row["total_revenue"], total_revenue)
-        row.update(pos_id=shop.id, pos_name=shop.name, share_percent=share_percent)
-        if code_field:
-            row[code_field] = key[1]
-        rows.append(row)
-    return rows
+        comparison = build_desk_comparison(current.get(key, NO_SUMS), previous.get(key, NO_SUMS))
+        share_percent = calculate_percent(comparison["total_revenue"], totals["total_revenue"])
+        yield key, {**comparison, "pos_id": shop.id, "pos_name": shop.name, "share_percent": share_percent}
 
 
 def get_sort_key(key: Key) -> Key:
     """Order by shop, then by code, with desk 2 before desk 10."""
-    shop_index, code = key
-    return shop_index, pad_numbers(code), code
+    shop_index, *codes = key
+    return shop_index, *map(pad_numbers, codes), *codes
 
 
 @lru_cache
@@ -109,8 +109,7 @@ def pad_numbers(code: str) -> str:
     return DIGITS.sub(lambda digits: digits[0].zfill(10), code)
 
 
-def calculate_desk_metric_fields(sums: DeskSums) -> dict[str, Any]:
-    """Return the fields of `DeskMetrics`."""
+def build_desk_metrics(sums: DeskSums) -> DeskMetrics:
     return {
         "receipt_count": sums.receipt_count,
         "receipt_with_invoice_count": sums.receipt_with_invoice_count,
@@ -122,21 +121,22 @@ def calculate_desk_metric_fields(sums: DeskSums) -> dict[str, Any]:
     }
 
 
-def calculate_desk_comparison_fields(current: DeskSums, previous: DeskSums) -> dict[str, Any]:
-    """Return the fields of `DeskComparison`."""
-    fields = calculate_desk_metric_fields(current)
-    previous_fields = calculate_desk_metric_fields(previous)
+def build_desk_comparison(current: DeskSums, previous: DeskSums) -> DeskComparison:
+    metrics = build_desk_metrics(current)
+    previous_metrics = build_desk_metrics(previous)
     # Without receipts the average is 0, which is the average of one receipt of 0.
     revenue, count = (current.receipt_revenue, current.receipt_count) if current.receipt_count else (ZERO, 1)
-    fields.update(
-        previous=previous_fields,
-        receipt_count_delta_percent=calculate_delta_percent(current.receipt_count, previous.receipt_count),
-        invoice_count_delta_percent=calculate_delta_percent(current.invoice_count, previous.invoice_count),
-        receipt_revenue_delta_percent=calculate_delta_percent(current.receipt_revenue, previous.receipt_revenue),
-        invoice_revenue_delta_percent=calculate_delta_percent(current.invoice_revenue, previous.invoice_revenue),
-        total_revenue_delta_percent=calculate_delta_percent(fields["total_revenue"], previous_fields["total_revenue"]),
-        average_receipt_delta_percent=calculate_average_delta_percent(
+    return {
+        **metrics,
+        "previous": previous_metrics,
+        "receipt_count_delta_percent": calculate_delta_percent(current.receipt_count, previous.receipt_count),
+        "invoice_count_delta_percent": calculate_delta_percent(current.invoice_count, previous.invoice_count),
+        "receipt_revenue_delta_percent": calculate_delta_percent(current.receipt_revenue, previous.receipt_revenue),
+        "invoice_revenue_delta_percent": calculate_delta_percent(current.invoice_revenue, previous.invoice_revenue),
+        "total_revenue_delta_percent": calculate_delta_percent(
+            metrics["total_revenue"], previous_metrics["total_revenue"]
+        ),
+        "average_receipt_delta_percent": calculate_average_delta_percent(
             revenue, count, previous.receipt_revenue, previous.receipt_count
         ),
-    )
-    return fields
+    }

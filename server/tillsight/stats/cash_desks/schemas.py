@@ -4,6 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from pydantic import Field
+from typing_extensions import TypedDict
 
 from tillsight.schemas import Schema
 from tillsight.stats.schemas import Coverage, PeriodQuery, PeriodResponse
@@ -18,7 +19,7 @@ class CashDesksQuery(PeriodQuery):
     )
 
 
-class DeskMetrics(Schema):
+class DeskMetrics(TypedDict):
     """Receipts include those issued with an invoice, and invoices exclude them."""
 
     receipt_count: int
@@ -74,7 +75,7 @@ class TimeSlot(Schema):
     receipt_revenue_delta_percent: Decimal | None
 
 
-class HeatMapCell(Schema):
+class HeatMapCell(TypedDict):
     hour: int
     receipt_count: int
     average_receipt_count: Decimal

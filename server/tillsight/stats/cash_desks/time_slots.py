@@ -63,7 +63,7 @@ def build_heat_map(
         )
         for weekday, day_count in sorted(day_counts.items())
     ]
-    averages = [cell.average_receipt_count for row in rows for cell in row.cells]
+    averages = [cell["average_receipt_count"] for row in rows for cell in row.cells]
     return HeatMap(hours=list(hours), rows=rows, max_average_receipt_count=max(averages)) if rows else None
 
 

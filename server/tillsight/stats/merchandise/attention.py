@@ -6,7 +6,6 @@ from decimal import Decimal
 from itertools import zip_longest
 
 from tillsight.stats.formulas import calculate_percent
-from tillsight.stats.levels import Level, load_labels
 from tillsight.stats.merchandise.attention_schemas import (
     AttentionItem,
     InventoryShortageItem,
@@ -19,6 +18,7 @@ from tillsight.stats.merchandise.flyers import list_flyers, select_sales
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.names import build_name_sql
 from tillsight.stats.periods import Period, PeriodMode, get_preset_period
+from tillsight.stats.rollups.level_names import load_level_names
 from tillsight.stats.rollups.reader import read_sums
 from tillsight.stats.rollups.sources import SALES_BY_LEVEL, Source
 from tillsight.stats.rollups.sums import Amounts, Key
@@ -71,12 +71,12 @@ def find_negative_margins(
 def list_negative_group_margins(scope: StatsScope, period: Period) -> list[NegativeGroupMarginItem]:
     source = SALES_BY_LEVEL.filter_rows("level2_code <> ''")
     margins = find_negative_margins(scope, source, period, ("level1_code", "level2_code"))
-    labels = load_labels(scope, {Level.group: set(margins)})
+    names = load_level_names(scope, {department_code for department_code, _ in margins})
     return [
         NegativeGroupMarginItem(
             department_code=department_code,
             group_code=group_code,
-            group_name=labels[department_code, group_code]["name"],
+            group_name=names.get((department_code, group_code), group_code),
             margin=margin,
             period=DateRange.from_period(period),
         )
@@ -88,7 +88,7 @@ def list_negative_flyer_margins(scope: StatsScope, period: Period) -> list[Negat
     active_flyers = list_flyers(scope, Period(scope.today, scope.today))
     if not active_flyers:
         return []
-    names = {flyer.flyer_id: flyer.name for flyer in active_flyers}
+    names = {flyer["flyer_id"]: flyer["name"] for flyer in active_flyers}
     margins = find_negative_margins(scope, select_sales(active_flyers), period, ("flyer_id",))
     return [
         NegativeFlyerMarginItem(

@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 
 from tillsight.errors import ApiError
-from tillsight.stats.comparison import calculate_comparison_fields, calculate_metric_fields
+from tillsight.stats.comparison import build_comparison, build_metrics
 from tillsight.stats.formulas import calculate_delta_percent, calculate_percent
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.names import build_options, load_names
@@ -19,35 +19,40 @@ from tillsight.stats.merchandise.schemas import (
     FlyerSummary,
     FlyerTotals,
 )
-from tillsight.stats.merchandise.sources import FLYER_SALES, FlyerSums
 from tillsight.stats.periods import ComparedPeriods, Period
 from tillsight.stats.rollups.reader import read_sums, read_totals
-from tillsight.stats.rollups.sources import Source
-from tillsight.stats.rollups.sums import add_sums, regroup_sums
+from tillsight.stats.rollups.sources import FLYER_SALES, Source
+from tillsight.stats.rollups.sums import FlyerSums, add_sums, regroup_sums
 from tillsight.stats.schemas import get_period_response_fields
 from tillsight.stats.scope import StatsScope
 
 SELECT_FLYERS = """
-    SELECT flyer_id, name, start, "end", :today BETWEEN start AND "end" AS is_active
-    FROM flyers WHERE company_id = :company_id AND {condition} ORDER BY start DESC, flyer_id
+    SELECT flyer_id, name, start, "end" FROM flyers
+    WHERE company_id = :company_id AND {condition} ORDER BY start DESC, flyer_id
 """
 NO_SALES = FlyerSums()
 
 
+def load_flyers(scope: StatsScope, condition: str, **parameters: object) -> list[FlyerSummary]:
+    return [
+        FlyerSummary(flyer_id=flyer_id, name=name, start=start, end=end, is_active=start <= scope.today <= end)
+        for flyer_id, name, start, end in scope.fetch_rows(SELECT_FLYERS.format(condition=condition), **parameters)
+    ]
+
+
 def list_flyers(scope: StatsScope, period: Period) -> list[FlyerSummary]:
-    sql = SELECT_FLYERS.format(condition='start <= :end AND "end" >= :start')
-    return [FlyerSummary.model_validate(row) for row in scope.fetch_rows(sql, start=period.start, end=period.end)]
+    return load_flyers(scope, 'start <= :end AND "end" >= :start', start=period.start, end=period.end)
 
 
 def find_flyer(scope: StatsScope, flyer_id: str) -> FlyerSummary:
-    rows = scope.fetch_rows(SELECT_FLYERS.format(condition="flyer_id = :flyer_id"), flyer_id=flyer_id)
-    if not rows:
+    flyers = load_flyers(scope, "flyer_id = :flyer_id", flyer_id=flyer_id)
+    if not flyers:
         raise ApiError(404, "NOT_FOUND", f"The company has no flyer with id {flyer_id!r}.")
-    return FlyerSummary.model_validate(rows[0])
+    return flyers[0]
 
 
 def select_sales(flyers: Sequence[FlyerSummary], group: str | None = None) -> Source:
-    source = FLYER_SALES.filter_rows("flyer_id = ANY(:flyer_ids)", flyer_ids=[flyer.flyer_id for flyer in flyers])
+    source = FLYER_SALES.filter_rows("flyer_id = ANY(:flyer_ids)", flyer_ids=[flyer["flyer_id"] for flyer in flyers])
     return source.filter_rows("group_code = :group", group=group) if group else source
 
 
@@ -57,18 +62,23 @@ def read_sales(scope: StatsScope, source: Source, period: Period, column: str) -
     return {value: item for (value,), item in sums.items()}
 
 
-def calculate_flyer_fields(sums: FlyerSums) -> dict[str, Any]:
-    """Return the fields of `FlyerMetrics`."""
-    return calculate_metric_fields(sums.revenue, sums.cost) | {"qty": sums.qty}
+def build_flyer_metrics(sums: FlyerSums) -> FlyerMetrics:
+    return FlyerMetrics(**build_metrics(sums.revenue, sums.cost), qty=sums.qty)
 
 
-def calculate_row_fields(sums: FlyerSums, total: FlyerSums) -> dict[str, Any]:
-    return calculate_flyer_fields(sums) | {"revenue_share_percent": calculate_percent(sums.revenue, total.revenue)}
+def build_flyer_row(flyer: FlyerSummary, sums: FlyerSums, total: FlyerSums) -> FlyerRow:
+    share_percent = calculate_percent(sums.revenue, total.revenue)
+    return FlyerRow(**flyer, **build_flyer_metrics(sums), revenue_share_percent=share_percent)
+
+
+def build_group_row(code: str, name: str, sums: FlyerSums, total: FlyerSums) -> FlyerGroupRow:
+    share_percent = calculate_percent(sums.revenue, total.revenue)
+    return FlyerGroupRow(**build_flyer_metrics(sums), code=code, name=name, revenue_share_percent=share_percent)
 
 
 def build_totals(flyer_count: int, current: FlyerSums, previous: FlyerSums) -> FlyerTotals:
     return FlyerTotals(
-        **calculate_comparison_fields(current.revenue, current.cost, previous.revenue, previous.cost),
+        **build_comparison(current.revenue, current.cost, previous.revenue, previous.cost),
         flyer_count=flyer_count,
         qty=current.qty,
         previous_qty=previous.qty,
@@ -86,19 +96,16 @@ def build_flyers(scope: StatsScope, periods: ComparedPeriods, group: str | None)
     return FlyersResponse(
         **get_period_response_fields(scope, periods),
         totals=build_totals(len(flyers), total, previous_total),
-        rows=[
-            FlyerRow(**dict(flyer), **calculate_row_fields(sales.get((flyer.flyer_id,), NO_SALES), total))
-            for flyer in flyers
-        ],
+        rows=[build_flyer_row(flyer, sales.get((flyer["flyer_id"],), NO_SALES), total) for flyer in flyers],
         group_options=build_options(load_names(scope, Dimension.group, {code for _, code in all_sales})),
     )
 
 
 def list_days(scope: StatsScope, flyer: FlyerSummary, period: Period, group: str | None) -> list[FlyerDay]:
-    running_period = Period(max(flyer.start, period.start), min(flyer.end, period.end))
+    running_period = Period(max(flyer["start"], period.start), min(flyer["end"], period.end))
     sales: dict[date, FlyerSums] = dict.fromkeys(running_period.iterate_dates(), NO_SALES)
     sales |= read_sales(scope, select_sales([flyer], group).restrict_to_days(), period, "date")
-    return [FlyerDay(**calculate_flyer_fields(sales[day]), date=day) for day in sorted(sales)]
+    return [FlyerDay(**build_flyer_metrics(sales[day]), date=day) for day in sorted(sales)]
 
 
 def build_flyer(scope: StatsScope, flyer_id: str, periods: ComparedPeriods, group: str | None) -> FlyerDetailResponse:
@@ -110,9 +117,9 @@ def build_flyer(scope: StatsScope, flyer_id: str, periods: ComparedPeriods, grou
     return FlyerDetailResponse(
         **get_period_response_fields(scope, periods),
         flyer=flyer,
-        totals=FlyerMetrics(**calculate_flyer_fields(total)),
+        totals=build_flyer_metrics(total),
         groups=[
-            FlyerGroupRow(**calculate_row_fields(sales[code], total), code=code, name=names[code])
+            build_group_row(code, names[code], sales[code], total)
             for code in sorted(sales, key=lambda code: (-sales[code].revenue, code))
         ],
         days=list_days(scope, flyer, periods.current, group),

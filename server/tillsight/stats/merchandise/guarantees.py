@@ -1,7 +1,6 @@
 """The Guarantees screen. A negative value is a cancellation, which reduces the count and the value."""
 
 from decimal import Decimal
-from typing import Any
 
 from tillsight.stats.formulas import (
     calculate_average_delta_percent,
@@ -10,19 +9,18 @@ from tillsight.stats.formulas import (
     calculate_ratio,
 )
 from tillsight.stats.merchandise.names import load_operator_names
-from tillsight.stats.merchandise.schemas import GuaranteeComparison, GuaranteeRow, GuaranteesResponse
-from tillsight.stats.merchandise.sources import GUARANTEES, GuaranteeSums
+from tillsight.stats.merchandise.schemas import GuaranteeComparison, GuaranteeMetrics, GuaranteeRow, GuaranteesResponse
 from tillsight.stats.periods import ComparedPeriods
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
-from tillsight.stats.rollups.sums import add_sums
+from tillsight.stats.rollups.sources import GUARANTEES
+from tillsight.stats.rollups.sums import GuaranteeSums, add_sums
 from tillsight.stats.schemas import get_period_response_fields
 from tillsight.stats.scope import StatsScope
 
 NO_GUARANTEES = GuaranteeSums()
 
 
-def calculate_guarantee_fields(sums: GuaranteeSums) -> dict[str, Any]:
-    """Return the fields of `GuaranteeMetrics`."""
+def build_guarantee_metrics(sums: GuaranteeSums) -> GuaranteeMetrics:
     return {
         "count": sums.net_count,
         "value": sums.value,
@@ -31,11 +29,10 @@ def calculate_guarantee_fields(sums: GuaranteeSums) -> dict[str, Any]:
     }
 
 
-def compare_guarantees(current: GuaranteeSums, previous: GuaranteeSums) -> dict[str, Any]:
-    """Return the fields of `GuaranteeComparison`."""
+def compare_guarantees(current: GuaranteeSums, previous: GuaranteeSums) -> GuaranteeComparison:
     return {
-        "current": calculate_guarantee_fields(current),
-        "previous": calculate_guarantee_fields(previous),
+        "current": build_guarantee_metrics(current),
+        "previous": build_guarantee_metrics(previous),
         "count_delta_percent": calculate_delta_percent(current.net_count, previous.net_count),
         "value_delta_percent": calculate_delta_percent(current.value, previous.value),
         "average_value_delta_percent": calculate_average_delta_percent(
@@ -66,8 +63,8 @@ def build_guarantees(scope: StatsScope, periods: ComparedPeriods) -> GuaranteesR
             value_share_percent=calculate_percent(sums.value, total.value),
         )
         rows.append(row)
-    return GuaranteesResponse(
+    return GuaranteesResponse.model_construct(
         **get_period_response_fields(scope, periods),
-        totals=GuaranteeComparison(**compare_guarantees(total, previous_total)),
+        totals=compare_guarantees(total, previous_total),
         rows=rows,
     )

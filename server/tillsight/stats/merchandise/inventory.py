@@ -4,16 +4,18 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import date
 from decimal import Decimal
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
 from tillsight.stats.formulas import ZERO, calculate_percent
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.months import get_window, list_months
 from tillsight.stats.merchandise.names import build_name_sql
 from tillsight.stats.merchandise.schemas import (
+    InventoryFigures,
     InventoryResponse,
     InventoryRow,
     InventoryTotals,
+    MonthlyMovement,
 )
 from tillsight.stats.periods import Period
 from tillsight.stats.rollups.planner import PREFER_HASH_AGGREGATION
@@ -43,8 +45,7 @@ REPORTED_MONTHS_SQL = """
       AND date BETWEEN :start AND :end
 """
 
-# The fields of each month's `MonthlyMovement`. Validating nested rows in one call is faster than constructing each.
-Movements = Mapping[date, dict[str, Any]]
+Movements = Mapping[date, MonthlyMovement]
 
 
 class Quantities(NamedTuple):
@@ -64,15 +65,14 @@ def load_empty_movements(scope: StatsScope, window: Period) -> Movements:
 
 
 def load_movements(scope: StatsScope, dimension: Dimension, window: Period, empty: Movements) -> dict[str, Movements]:
-    movements: defaultdict[str, dict[date, dict[str, Any]]] = defaultdict(lambda: dict(empty))
+    movements: defaultdict[str, dict[date, MonthlyMovement]] = defaultdict(lambda: dict(empty))
     rows = scope.fetch_rows(MOVEMENTS_SQL, dimension=dimension, start=window.start, end=window.end)
     for code, month, purchased_value, sold_value in rows:
         movements[code][month] = {"month": month, "purchased_value": purchased_value, "sold_value": sold_value}
     return dict(movements)
 
 
-def calculate_figure_fields(quantities: Quantities, movements: Movements) -> dict[str, Any]:
-    """Return the fields of `InventoryFigures`."""
+def build_figures(quantities: Quantities, movements: Movements) -> InventoryFigures:
     counted_qty, book_qty, shortage_qty = quantities
     difference_qty = counted_qty - book_qty
     surplus_qty = difference_qty + shortage_qty
@@ -92,7 +92,7 @@ def calculate_figure_fields(quantities: Quantities, movements: Movements) -> dic
 
 def build_row(count: Record, movements: Movements) -> InventoryRow:
     return InventoryRow(
-        **calculate_figure_fields(Quantities(count.counted_qty, count.book_qty, count.shortage_qty), movements),
+        **build_figures(Quantities(count.counted_qty, count.book_qty, count.shortage_qty), movements),
         code=count.code,
         name=count.name,
         counted_on=count.counted_on,
@@ -104,16 +104,16 @@ def build_row(count: Record, movements: Movements) -> InventoryRow:
 
 def build_totals(rows: Sequence[InventoryRow], movements: Movements) -> InventoryTotals:
     quantities = Quantities(
-        counted_qty=sum((row.counted_qty for row in rows), ZERO),
-        book_qty=sum((row.book_qty for row in rows), ZERO),
-        shortage_qty=sum((row.shortage_qty for row in rows), ZERO),
+        counted_qty=sum((row["counted_qty"] for row in rows), ZERO),
+        book_qty=sum((row["book_qty"] for row in rows), ZERO),
+        shortage_qty=sum((row["shortage_qty"] for row in rows), ZERO),
     )
     return InventoryTotals(
-        **calculate_figure_fields(quantities, movements),
+        **build_figures(quantities, movements),
         group_count=len(rows),
-        shortage_group_count=sum(row.shortage_qty > 0 for row in rows),
-        surplus_group_count=sum(row.surplus_qty > 0 for row in rows),
-        counted_on=max((row.counted_on for row in rows), default=None),
+        shortage_group_count=sum(row["shortage_qty"] > 0 for row in rows),
+        surplus_group_count=sum(row["surplus_qty"] > 0 for row in rows),
+        counted_on=max((row["counted_on"] for row in rows), default=None),
     )
 
 
@@ -124,7 +124,7 @@ def build_inventory(scope: StatsScope) -> InventoryResponse:
     total_movements = load_movements(scope, Dimension.total, window, empty_movements).get("", empty_movements)
     counts = scope.fetch_rows(COUNTS_SQL, start=window.start, end=window.end)
     rows = [build_row(count, group_movements.get(count.code, empty_movements)) for count in counts]
-    return InventoryResponse(
+    return InventoryResponse.model_construct(
         **get_response_fields(scope),
         period=DateRange.from_period(window),
         totals=build_totals(rows, total_movements),

@@ -33,9 +33,10 @@ def load_operator_names(scope: StatsScope, operators: Sequence[Key]) -> list[str
         ORDER BY ordinality
     """
     rows = scope.fetch_rows(sql, indexes=[index for index, _ in operators], codes=[code for _, code in operators])
-    return [row.name for row in rows]
+    return [name for (name,) in rows]
 
 
 def build_options(names: Mapping[str, str]) -> list[FilterOption]:
-    options = (FilterOption(code=code, name=name) for code, name in names.items())
-    return sorted(options, key=lambda option: (option.name.casefold(), option.code))
+    return [
+        {"code": code, "name": names[code]} for code in sorted(names, key=lambda code: (names[code].casefold(), code))
+    ]

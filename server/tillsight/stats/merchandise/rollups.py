@@ -1,4 +1,4 @@
-"""Maintenance of the merchandise rollups. Each month that an import touches is rebuilt for the touched shops."""
+"""Names, stock sums and latest counts. Each month that an import touches is rebuilt for the touched shops."""
 
 from collections import defaultdict
 from collections.abc import Collection
@@ -9,9 +9,8 @@ from sqlalchemy import text
 
 from tillsight.database import db
 from tillsight.stats.merchandise.models import Dimension
-from tillsight.stats.merchandise.sources import FLYER_SALES, GUARANTEES
 from tillsight.stats.periods import get_whole_month
-from tillsight.stats.rollups.rebuild import ALL_SHOPS, rebuild_rollup
+from tillsight.stats.rollups.rebuild import ALL_SHOPS
 from tillsight.stats.scope import WHOLE_COMPANY_ID
 
 TOUCHED_SHOPS = "company_id = :company_id AND pos_id = ANY(:pos_ids)"
@@ -82,7 +81,6 @@ FLYER_STATEMENTS = [DELETE_NAMES, build_insert_names("flyer_sales", Dimension.gr
 
 GUARANTEE_STATEMENTS = [DELETE_NAMES, build_insert_names("guarantees", Dimension.operator)]
 
-ROLLUP_BY_DATASET = {"flyer_sales": FLYER_SALES, "guarantees": GUARANTEES}
 STATEMENTS_BY_DATASET = {
     "flyer_sales": FLYER_STATEMENTS,
     "guarantees": GUARANTEE_STATEMENTS,
@@ -93,9 +91,6 @@ STATEMENTS_BY_DATASET = {
 
 def rebuild_merchandise_rollups(company_id: UUID, dataset: str, partitions: Collection[tuple[UUID, date]]) -> None:
     """Update the rollups of the replaced `(pos_id, date)` partitions, once their FeedPartition rows are stored."""
-    if dataset in ROLLUP_BY_DATASET:
-        rebuild_rollup(ROLLUP_BY_DATASET[dataset], company_id, partitions)
-
     shops_by_month: defaultdict[date, set[UUID]] = defaultdict(set)
     for pos_id, day in partitions:
         shops_by_month[day.replace(day=1)].add(pos_id)

@@ -6,6 +6,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
+from typing_extensions import TypedDict
 
 from tillsight.schemas import Schema
 from tillsight.stats.schemas import (
@@ -21,7 +22,7 @@ from tillsight.stats.schemas import (
 FilterCode = Annotated[str, Field(min_length=1)]
 
 
-class FilterOption(Schema):
+class FilterOption(TypedDict):
     code: str
     name: str
 
@@ -34,12 +35,12 @@ class FlyerMetrics(ProfitabilityMetrics):
     qty: Decimal
 
 
-class FlyerSummary(Schema):
+class FlyerSummary(TypedDict):
     flyer_id: str
     name: str
     start: date
     end: date
-    is_active: bool = Field(description="The flyer runs on the business date.")
+    is_active: Annotated[bool, Field(description="The flyer runs on the business date.")]
 
 
 class FlyerRow(FlyerSummary, FlyerMetrics):
@@ -94,7 +95,7 @@ class StockTotals(Schema):
     sold_value: Decimal
 
 
-class MonthlyMovement(Schema):
+class MonthlyMovement(TypedDict):
     """Purchases and sales at cost; null when no shop reported the month."""
 
     month: date
@@ -103,10 +104,12 @@ class MonthlyMovement(Schema):
 
 
 class StockMonthRow(MonthlyMovement):
-    stock_value: Decimal | None = Field(description="Null when no open shop has reported this or an earlier month.")
+    stock_value: Annotated[
+        Decimal | None, Field(description="Null when no open shop has reported this or an earlier month.")
+    ]
     stock_qty: Decimal | None
-    is_current: bool = Field(description="The month of the business date, which is incomplete.")
-    is_carried_forward: bool = Field(description="At least one shop's stock is that of an earlier month.")
+    is_current: Annotated[bool, Field(description="The month of the business date, which is incomplete.")]
+    is_carried_forward: Annotated[bool, Field(description="At least one shop's stock is that of an earlier month.")]
     carried_forward_shop_count: int
     reported_shop_count: int
 
@@ -120,12 +123,12 @@ class StockResponse(StatsResponse):
     brand_options: list[FilterOption]
 
 
-class InventoryFigures(Schema):
+class InventoryFigures(TypedDict):
     """`shortage_qty` and `surplus_qty` are never negative, and a shop's surplus offsets no other's shortage."""
 
     counted_qty: Decimal
     book_qty: Decimal
-    difference_qty: Decimal = Field(description="Counted minus book quantity.")
+    difference_qty: Annotated[Decimal, Field(description="Counted minus book quantity.")]
     difference_percent: Decimal | None
     shortage_qty: Decimal
     shortage_percent: Decimal | None
@@ -138,8 +141,8 @@ class InventoryFigures(Schema):
 class InventoryRow(InventoryFigures):
     code: str
     name: str
-    counted_on: date = Field(description="The most recent of the shops' latest counts.")
-    oldest_counted_on: date = Field(description="The oldest of the shops' latest counts.")
+    counted_on: Annotated[date, Field(description="The most recent of the shops' latest counts.")]
+    oldest_counted_on: Annotated[date, Field(description="The oldest of the shops' latest counts.")]
     shop_count: int
     months: list[MonthlyMovement]
 
@@ -160,7 +163,7 @@ class InventoryResponse(StatsResponse):
     months: list[MonthlyMovement] = Field(description="Twelve months of all groups, the oldest first.")
 
 
-class GuaranteeMetrics(Schema):
+class GuaranteeMetrics(TypedDict):
     """`count` and `value` are net of the cancellations."""
 
     count: int
@@ -169,7 +172,7 @@ class GuaranteeMetrics(Schema):
     cancellation_count: int
 
 
-class GuaranteeComparison(Schema):
+class GuaranteeComparison(TypedDict):
     current: GuaranteeMetrics
     previous: GuaranteeMetrics
     count_delta_percent: Decimal | None
@@ -178,7 +181,7 @@ class GuaranteeComparison(Schema):
 
 
 class GuaranteeRow(GuaranteeComparison):
-    rank: int = Field(description="By value; equal values share a rank.")
+    rank: Annotated[int, Field(description="By value; equal values share a rank.")]
     pos_id: UUID
     pos_name: str
     operator_code: str

@@ -47,22 +47,28 @@ def list_carried_months(shops: list[ShopStock], window_start: date) -> list[date
 
 
 def load_options(scope: StatsScope, dimension: Dimension, months: list[date]) -> list[FilterOption]:
-    """Probing the scope for each of the company's codes is faster than reading all rows of several shops."""
+    """For several shops, probing them for each of the company's codes is faster than reading all their rows."""
+    has_several_sums = len(scope.summed_pos_ids) != 1
     sql = f"""
         SELECT code, {build_name_sql(dimension, "codes.code")} AS name
         FROM (
             SELECT DISTINCT code FROM stock_sums
-            WHERE company_id = :company_id AND pos_id = '{WHOLE_COMPANY_ID}' AND dimension = :dimension
-              AND month = ANY(:months)
+            WHERE company_id = :company_id AND pos_id = :code_pos_id AND dimension = :dimension AND month = ANY(:months)
         ) codes
-        WHERE :is_whole_company OR (
+        WHERE NOT :has_several_sums OR (
             SELECT true FROM stock_sums
             WHERE company_id = :company_id AND pos_id = ANY(:pos_ids) AND dimension = :dimension
               AND month = ANY(:months) AND code = codes.code
             LIMIT 1
         )
     """
-    rows = scope.fetch_rows(sql, dimension=dimension, months=months, is_whole_company=scope.is_whole_company)
+    rows = scope.fetch_rows(
+        sql,
+        dimension=dimension,
+        months=months,
+        has_several_sums=has_several_sums,
+        code_pos_id=WHOLE_COMPANY_ID if has_several_sums else scope.summed_pos_ids[0],
+    )
     return build_options({row.code: row.name for row in rows})
 
 
@@ -73,7 +79,9 @@ def build_stock(scope: StatsScope, group: str | None, brand: str | None) -> Stoc
     rows = [build_month_row(shops, month, scope.today) for month in months]
     totals = build_totals(shops, rows, scope.today)
     shown_months = [*months, *list_carried_months(shops, window.start)]
-    has_monthly_figures = any(row.stock_value or row.stock_qty or row.purchased_value or row.sold_value for row in rows)
+    has_monthly_figures = any(
+        row["stock_value"] or row["stock_qty"] or row["purchased_value"] or row["sold_value"] for row in rows
+    )
     return StockResponse(
         **get_response_fields(scope),
         period=DateRange.from_period(window),

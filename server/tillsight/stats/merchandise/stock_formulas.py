@@ -7,7 +7,7 @@ from decimal import Decimal
 from fractions import Fraction
 from typing import NamedTuple
 
-from tillsight.stats.formulas import ZERO, convert_fraction
+from tillsight.stats.formulas import ZERO, Quotient, add_quotients, convert_fraction
 from tillsight.stats.merchandise.months import MONTH_COUNT
 from tillsight.stats.merchandise.schemas import StockMonthRow, StockTotals
 from tillsight.stats.periods import get_whole_month
@@ -66,23 +66,19 @@ def build_month_row(shops: Sequence[ShopStock], month: date, today: date) -> Sto
     )
 
 
-def calculate_mean(values: Sequence[Decimal]) -> Fraction:
-    """A fraction keeps the sum of the shops' means exact."""
-    return Fraction(sum(values, ZERO)) / len(values) if values else Fraction(0)
+def calculate_average_stock(shop: ShopStock, months: Sequence[date]) -> Quotient:
+    values = [snapshot.avg_stock_value for snapshot in shop.list_snapshots(months)]
+    return sum(values, ZERO), len(values)
 
 
-def calculate_average_stock(shop: ShopStock, months: Sequence[date]) -> Fraction:
-    return calculate_mean([snapshot.avg_stock_value for snapshot in shop.list_snapshots(months)])
+def calculate_annual_sales(shop: ShopStock, months: Sequence[date]) -> Quotient:
+    values = [snapshot.sold_value for snapshot in shop.list_snapshots(months)]
+    return sum(values, ZERO) * MONTH_COUNT, len(values)
 
 
-def calculate_annual_sales(shop: ShopStock, months: Sequence[date]) -> Fraction:
-    return calculate_mean([snapshot.sold_value for snapshot in shop.list_snapshots(months)]) * MONTH_COUNT
-
-
-def calculate_daily_sales(shop: ShopStock, months: Sequence[date]) -> Fraction:
+def calculate_daily_sales(shop: ShopStock, months: Sequence[date]) -> Quotient:
     day_count = sum(get_whole_month(month).day_count for month in months if month in shop.snapshots)
-    sold_value = sum((snapshot.sold_value for snapshot in shop.list_snapshots(months)), ZERO)
-    return Fraction(sold_value) / day_count if day_count else Fraction(0)
+    return sum((snapshot.sold_value for snapshot in shop.list_snapshots(months)), ZERO), day_count
 
 
 def divide_fractions(numerator: Fraction, denominator: Fraction) -> Decimal | None:
@@ -91,22 +87,22 @@ def divide_fractions(numerator: Fraction, denominator: Fraction) -> Decimal | No
 
 
 def build_totals(shops: Sequence[ShopStock], rows: Sequence[StockMonthRow], today: date) -> StockTotals:
-    months = [row.month for row in rows]
+    months = [row["month"] for row in rows]
     complete_months = months[:-1]
     recent_months = complete_months[-COVER_MONTH_COUNT:]
     open_shops = [shop for shop in shops if not shop.is_closed_on(today)]
     has_complete_month = any(shop.list_snapshots(complete_months) for shop in shops)
 
-    stock_value = rows[-1].stock_value or ZERO
-    average_stock = sum((calculate_average_stock(shop, months) for shop in shops), Fraction(0))
-    annual_sales = sum((calculate_annual_sales(shop, complete_months) for shop in shops), Fraction(0))
-    daily_sales = sum((calculate_daily_sales(shop, recent_months) for shop in open_shops), Fraction(0))
+    stock_value = rows[-1]["stock_value"] or ZERO
+    average_stock = add_quotients(calculate_average_stock(shop, months) for shop in shops)
+    annual_sales = add_quotients(calculate_annual_sales(shop, complete_months) for shop in shops)
+    daily_sales = add_quotients(calculate_daily_sales(shop, recent_months) for shop in open_shops)
     return StockTotals(
         stock_value=stock_value,
-        stock_qty=rows[-1].stock_qty or ZERO,
+        stock_qty=rows[-1]["stock_qty"] or ZERO,
         average_stock_value=convert_fraction(average_stock),
         turnover=divide_fractions(annual_sales, average_stock) if has_complete_month else None,
         days_of_cover=divide_fractions(Fraction(stock_value), daily_sales),
-        purchased_value=sum((row.purchased_value or ZERO for row in rows), ZERO),
-        sold_value=sum((row.sold_value or ZERO for row in rows), ZERO),
+        purchased_value=sum((row["purchased_value"] or ZERO for row in rows), ZERO),
+        sold_value=sum((row["sold_value"] or ZERO for row in rows), ZERO),
     )

@@ -8,7 +8,7 @@ from sqlalchemy import Table
 
 from tillsight.stats.rollups import tables
 from tillsight.stats.rollups.spans import Span
-from tillsight.stats.rollups.sums import Amounts, DeskSums
+from tillsight.stats.rollups.sums import Amounts, DeskSums, FlyerSums, GuaranteeSums
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -106,9 +106,39 @@ SALES_BY_DEPARTMENT = Rollup(
     measures=Amounts._fields,
     day_source=SALES_BY_LEVEL,
 )
+FLYER_SALES = Rollup(
+    table=tables.flyer_rollups,
+    relation="""(
+        SELECT company_id, span, pos_id, date, flyer_id, group_code, revenue, cost, qty FROM flyer_rollups
+        UNION ALL
+        SELECT company_id, 'day'::rollup_span, pos_id, date, flyer_id, group_code,
+            revenue::numeric, cost::numeric, qty::numeric
+        FROM flyer_sales
+    )""",
+    keys=("flyer_id", "group_code"),
+    measures=FlyerSums._fields,
+    day_source=None,
+)
+GUARANTEES = Rollup(
+    table=tables.guarantee_rollups,
+    relation="""(
+        SELECT company_id, span, pos_id, date, operator_code, net_count, value, cancellation_count
+        FROM guarantee_rollups
+        UNION ALL
+        SELECT company_id, 'day'::rollup_span, pos_id, date, operator_code,
+            sign(value)::bigint, value::numeric, (value < 0)::integer::bigint
+        FROM guarantees
+    )""",
+    keys=("operator_code",),
+    measures=GuaranteeSums._fields,
+    has_company_rows=False,
+    day_source=None,
+)
 
 # In rebuild order: a rollup follows its `day_source`.
 ROLLUPS_BY_DATASET = {
     "sale_docs": (SALES_BY_HOUR, SALES, SALES_BY_DESK, SALES_BY_OPERATOR),
     "level_sales": (SALES_BY_LEVEL, SALES_BY_DEPARTMENT),
+    "flyer_sales": (FLYER_SALES,),
+    "guarantees": (GUARANTEES,),
 }

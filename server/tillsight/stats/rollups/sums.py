@@ -38,6 +38,18 @@ class DocumentSums(NamedTuple):
     cost: Decimal = ZERO
 
 
+class FlyerSums(NamedTuple):
+    revenue: Decimal = ZERO
+    cost: Decimal = ZERO
+    qty: Decimal = ZERO
+
+
+class GuaranteeSums(NamedTuple):
+    net_count: int = 0
+    value: Decimal = ZERO
+    cancellation_count: int = 0
+
+
 # The values of the grouping columns.
 Key = tuple[Any, ...]
 

@@ -7,7 +7,7 @@ from sqlalchemy.types import TypeEngine
 
 from tillsight.database import Base
 from tillsight.stats.rollups.spans import Span
-from tillsight.stats.rollups.sums import Amounts, DeskSums, DocumentSums
+from tillsight.stats.rollups.sums import Amounts, DeskSums, DocumentSums, FlyerSums, GuaranteeSums
 
 SALE_MEASURES = (*DocumentSums._fields, "receipt_with_invoice_count")
 
@@ -36,6 +36,8 @@ desk_rollups = define_table("desk_rollups", {"desk_code": Text()}, DeskSums._fie
 operator_rollups = define_table("operator_rollups", {"operator_code": Text()}, DeskSums._fields)
 level_rollups = define_table("level_rollups", {"level1_code": Text(), "level2_code": Text()}, Amounts._fields)
 department_rollups = define_table("department_rollups", {"level1_code": Text()}, Amounts._fields)
+flyer_rollups = define_table("flyer_rollups", {"flyer_id": Text(), "group_code": Text()}, FlyerSums._fields)
+guarantee_rollups = define_table("guarantee_rollups", {"operator_code": Text()}, GuaranteeSums._fields)
 
 # The names on a group's latest row. A row without a group name is kept apart, so that it hides no earlier name.
 level_names = Table(
