@@ -143,10 +143,11 @@ def insert_longer_spans(table: str, spans: list[str], keys: list[str], measures:
 def insert_sums(
     table: str, source: str, span: str, keys: list[str], measures: dict[str, str], pos_id: str = "pos_id"
 ) -> None:
-    """`measures` maps the columns of `table` to aggregates over `source`."""
+    """`measures` maps the columns of `table` to aggregates over `source`. Key order keeps a period on few pages."""
     grouping = ", ".join(["company_id", pos_id, SPAN_STARTS[span], *keys])
     totals = ", ".join(f"coalesce({total}, 0)" for total in measures.values())
     columns = ", ".join(["span", "company_id", "pos_id", "date", *keys, *measures])
-    op.execute(
-        f"INSERT INTO {table} ({columns}) SELECT '{span}', {grouping}, {totals} FROM {source} GROUP BY {grouping}"
-    )
+    op.execute(f"""
+        INSERT INTO {table} ({columns})
+        SELECT '{span}', {grouping}, {totals} FROM {source} GROUP BY {grouping} ORDER BY {grouping}
+    """)

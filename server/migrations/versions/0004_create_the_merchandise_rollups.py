@@ -1,4 +1,7 @@
-"""Create the merchandise rollups"""
+"""Create the merchandise rollups
+
+Rows are inserted in key order, which keeps those that one query reads on few pages.
+"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -68,6 +71,7 @@ def create_stock_sums() -> None:
                CASE WHEN group_code IS NOT NULL THEN 'group' WHEN brand_code IS NOT NULL THEN 'brand' ELSE 'total' END,
                month, coalesce(group_code, brand_code, ''), {", ".join(f"sum({name})" for name in STOCK_COLUMNS)}
         FROM stock_months GROUP BY company_id, month, ROLLUP (pos_id), GROUPING SETS ((), group_code, brand_code)
+        ORDER BY 1, 2, 3, 4, 5
     """)
 
 
@@ -99,7 +103,7 @@ def create_flyer_rollups() -> None:
             op.execute(f"""
                 INSERT INTO flyer_rollups
                 SELECT company_id, '{span}', {pos_id}, {start}, flyer_id, group_code, sum(revenue), sum(cost), sum(qty)
-                FROM flyer_sales GROUP BY company_id, {pos_id}, {start}, flyer_id, group_code
+                FROM flyer_sales GROUP BY company_id, {pos_id}, {start}, flyer_id, group_code ORDER BY 1, 3, 4
             """)
 
 
@@ -114,7 +118,7 @@ def create_guarantee_rollups() -> None:
             INSERT INTO guarantee_rollups
             SELECT company_id, '{span}', pos_id, {SPAN_STARTS[span]}, operator_code,
                    sum(sign(value)), sum(value), count(*) FILTER (WHERE value < 0)
-            FROM guarantees GROUP BY company_id, pos_id, {SPAN_STARTS[span]}, operator_code
+            FROM guarantees GROUP BY company_id, pos_id, {SPAN_STARTS[span]}, operator_code ORDER BY 1, 3, 4
         """)
 
 

@@ -1,10 +1,11 @@
+from concurrent.futures import ThreadPoolExecutor
 from decimal import ROUND_HALF_UP, Decimal
 from fractions import Fraction
 
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tillsight.stats.formulas import calculate_delta_points, calculate_percent, calculate_ratio
+from tillsight.stats.formulas import add_quotients, calculate_delta_points, calculate_percent, calculate_ratio
 
 sums = st.decimals("-1e20", "1e20", places=4) | st.sampled_from([Decimal("0.0001"), Decimal("-0.0001")])
 divisors = sums.filter(bool)
@@ -36,3 +37,15 @@ def test_quotient_is_never_negative_zero():
 
 def test_display_rounding_is_the_only_rounding():
     assert calculate_ratio(49_999_999, 10**9).quantize(Decimal("0.1"), ROUND_HALF_UP) == 0
+
+
+def test_large_quotient_is_exact_in_another_thread():
+    with ThreadPoolExecutor(1) as executor:
+        quotient = executor.submit(calculate_ratio, Decimal("1e30"), 3).result()
+    assert Fraction(quotient) == truncate_fraction(Fraction(10**30, 3))
+
+
+@given(st.lists(st.tuples(sums, st.integers(0, 31))))
+def test_sum_of_quotients_is_exact(quotients):
+    expected = sum(Fraction(numerator) / denominator for numerator, denominator in quotients if denominator)
+    assert add_quotients(quotients) == expected

@@ -123,3 +123,11 @@ def test_desks_and_time_slots_equal_plain_counts(client, history, allowed, query
     desk_counts = Counter({(desk["pos_name"], desk["desk_code"]): desk["receipt_count"] for desk in body["desks"]})
     assert slot_counts == count_receipts(facts, lambda row: row["hour"])
     assert desk_counts == count_receipts(facts, lambda row: (f"Shop {row['shop_index']}", row["desk_code"]))
+
+
+@given(allowed_shop_indexes, period_queries)
+def test_operators_equal_plain_counts(client, history, allowed, query):
+    body = history.create_reader(client, allowed)("/stats/cash-desks", **query)
+    facts = select_rows(history.sales, allowed, body["period"])
+    counts = Counter({(row["pos_name"], row["operator_code"]): row["receipt_count"] for row in body["operators"]})
+    assert counts == count_receipts(facts, lambda row: (f"Shop {row['shop_index']}", row["operator_code"]))

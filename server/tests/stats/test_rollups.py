@@ -1,5 +1,6 @@
 """The migration fills each rollup at once and the rebuild does so upload by upload. Their rows are equal."""
 
+from contextlib import contextmanager
 from datetime import date, timedelta
 
 import pytest
@@ -23,6 +24,20 @@ TABLES = [level_names, *(rollup.table for rollups in ROLLUPS_BY_DATASET.values()
 STORING_EXAMPLES = settings(max_examples=8, phases=[Phase.generate])
 
 
+@contextmanager
+def rerun_rollup_migrations(session):
+    revisions = list(ScriptDirectory(MIGRATIONS_DIRECTORY).iterate_revisions("heads", "0002"))
+    try:
+        with Operations.context(MigrationContext.configure(session.connection())):
+            for revision in revisions:
+                revision.module.downgrade()
+            for revision in reversed(revisions):
+                revision.module.upgrade()
+        yield
+    finally:
+        session.rollback()
+
+
 def read_rollups(session, company_id):
     return {table.name: set(session.execute(select(table).filter_by(company_id=company_id))) for table in TABLES}
 
@@ -32,16 +47,8 @@ def read_rollups(session, company_id):
 def test_migration_fills_rollups_from_stored_facts(session, uploads):
     company_id = store_history(uploads).company_id
     expected = read_rollups(session, company_id)
-    revisions = list(ScriptDirectory(MIGRATIONS_DIRECTORY).iterate_revisions("heads", "0002"))
-    try:
-        with Operations.context(MigrationContext.configure(session.connection())):
-            for revision in revisions:
-                revision.module.downgrade()
-            for revision in reversed(revisions):
-                revision.module.upgrade()
+    with rerun_rollup_migrations(session):
         assert read_rollups(session, company_id) == expected
-    finally:
-        session.rollback()
 
 
 @STORING_EXAMPLES

@@ -14,6 +14,7 @@ from tillsight.stats.rollups.spans import Span, get_span_period
 from tillsight.stats.scope import WHOLE_COMPANY_ID
 
 # The lateral subquery aggregates one row's range at a time, so memory does not grow with the size of the import.
+# OFFSET 0 makes each shop and range one index scan. Without statistics, the planner would scan all dates for each.
 INSERT_ROWS = """
     INSERT INTO {table} (company_id, span, pos_id, date, {columns})
     SELECT :company_id, :span, target.pos_id, dates.start_date, sums.*
@@ -21,15 +22,20 @@ INSERT_ROWS = """
     CROSS JOIN unnest(CAST(:start_dates AS date[]), CAST(:end_dates AS date[])) AS dates (start_date, end_date)
     CROSS JOIN LATERAL (
         SELECT {expressions}
-        FROM {relation} AS source
-        WHERE company_id = :company_id AND span = :source_span AND {shop_condition}
-            AND date BETWEEN dates.start_date AND dates.end_date AND {condition}
+        FROM ({source_shops}) AS shop (id)
+        CROSS JOIN LATERAL (
+            SELECT {columns} FROM {relation} AS source
+            WHERE company_id = :company_id AND span = :source_span AND pos_id = shop.id
+                AND date BETWEEN dates.start_date AND dates.end_date AND {condition}
+            OFFSET 0
+        ) AS matches
         GROUP BY {keys}
         HAVING count(*) > 0
     ) AS sums
 """
-SAME_SHOP = "pos_id = target.pos_id"
-ALL_SHOPS = "pos_id = ANY(ARRAY(SELECT id FROM points_of_sale WHERE company_id = :company_id))"
+SELECT_TARGET_SHOP = "SELECT target.pos_id"
+SELECT_ALL_SHOPS = "SELECT id FROM points_of_sale WHERE company_id = :company_id"
+ALL_SHOPS = f"pos_id = ANY(ARRAY({SELECT_ALL_SHOPS}))"
 
 
 def rebuild_rollup(rollup: Rollup, company_id: UUID, partitions: Collection[tuple[UUID, date]]) -> None:
@@ -87,7 +93,7 @@ def replace_rows(
         columns=", ".join(expressions),
         expressions=", ".join(expressions.values()),
         relation=source.relation,
-        shop_condition=ALL_SHOPS if across_shops else SAME_SHOP,
+        source_shops=SELECT_ALL_SHOPS if across_shops else SELECT_TARGET_SHOP,
         condition=source.condition,
         keys=", ".join(rollup.keys) or "()",
     )
