@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Locator, Page } from '@playwright/test';
 
 import { createCompany, expect, getServerUrl, test, TODAY, YESTERDAY } from './support';
+import { exportTable, joinCsvLines } from './support/exports';
 import { chooseOption } from './support/options';
 
 const LAST_YEAR = '2025-11-10';
@@ -50,21 +49,18 @@ test.describe('with two departments', () => {
 
   test('a two-level export has one line for each group, collapsed ones included', async ({ page }) => {
     await expect(page.getByTestId('row-Fresh')).toBeVisible();
-    const downloadEvent = page.waitForEvent('download');
 
-    await page.getByRole('button', { name: 'Export' }).click();
+    const { fileName, text } = await exportTable(page);
 
-    const download = await downloadEvent;
-    expect(download.suggestedFilename()).toBe('levels_company_2026-11-01_2026-11-19.csv');
+    expect(fileName).toBe('levels_company_2026-11-01_2026-11-19.csv');
     const expectedLines = [
-      '\uFEFFDepartment,Group,Revenue,Revenue last year,Revenue change %,Cost,Cost last year,Cost change %,' +
+      'Department,Group,Revenue,Revenue last year,Revenue change %,Cost,Cost last year,Cost change %,' +
         'Margin,Margin last year,Margin change %,Margin %,Margin % last year,Margin % change in points',
       'Fresh,Dairy,1000,800,25,700,560,25,300,240,25,30,30,0',
       'Fresh,Fruit,600,0,,450,0,,150,0,,25,,',
       'Drinks,Caffè,400.5,0,,500.625,0,,-100.125,0,,-25,,',
-      '',
     ];
-    expect(await readFile(await download.path())).toEqual(Buffer.from(expectedLines.join('\r\n')));
+    expect(text).toBe(joinCsvLines(expectedLines));
   });
 
   test("the bars account for the margin's change", async ({ page }) => {

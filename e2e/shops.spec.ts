@@ -1,4 +1,5 @@
 import { createCompany, expect, SAME_WEEKDAY_LAST_YEAR, test, TODAY } from './support';
+import { exportTable } from './support/exports';
 import { chooseOption } from './support/options';
 
 function buildReceipt(posCode: string, date: string, hour: number, revenue: number, cost: number) {
@@ -73,7 +74,5 @@ test('the ranking and its export cover all shops while one is selected', async (
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByTestId('ranked-shop')).toHaveCount(3);
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export' }).click();
-  expect((await downloadEvent).suggestedFilename()).toBe('shops_company_2026-11-19_2026-11-19.csv');
+  expect((await exportTable(page)).fileName).toBe('shops_company_2026-11-19_2026-11-19.csv');
 });
