@@ -49,7 +49,7 @@ export function BottomSheet({ isVisible, title, subtitle, onClose, hasOwnScroll,
                 {title}
               </Text>
               {subtitle !== undefined && (
-                <Text variant="caption" color="secondaryText">
+                <Text variant="caption" color="secondaryText" style={styles.subtitle}>
                   {subtitle}
                 </Text>
               )}
@@ -81,6 +81,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: MAX_PAGE_WIDTH,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    // In the dark theme the backdrop alone does not set the sheet off from the page.
+    boxShadow: `0 -1px 0 ${colors.divider}`,
     backgroundColor: colors.sheet,
   },
   handle: {
@@ -99,6 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 8,
   },
   titles: { flex: 1 },
+  subtitle: { marginTop: 2, marginBottom: 4 },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.gap, paddingHorizontal: spacing.page },
 }));

@@ -31,8 +31,8 @@ export function FilterPill({ dimension, options, value, onChange }: Props): Reac
 
   const isValueListed = !value || loadedOptions.some(({ code }) => code === value.code);
   const choices = isValueListed ? loadedOptions : [value, ...loadedOptions];
-  const title = t(`stock.filters.${dimension}.title`);
-  const allLabel = t(`stock.filters.${dimension}.all`);
+  const title = t(`filters.${dimension}.title`);
+  const allLabel = t(`filters.${dimension}.all`);
   const label = `${title}: ${value?.name ?? allLabel}`;
   const openSheet = () => setIsOpen(true);
 
@@ -47,7 +47,7 @@ export function FilterPill({ dimension, options, value, onChange }: Props): Reac
             </Text>
           </Touchable>
           <Touchable
-            aria-label={t(`stock.filters.${dimension}.clear`)}
+            aria-label={t(`filters.${dimension}.clear`)}
             onPress={() => onChange(undefined)}
             style={styles.clear}
           >

@@ -26,5 +26,5 @@ export function HeadlineFigure({ value, delta, variant = 'largeFigure' }: Props)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, flexShrink: 1, paddingBottom: 2 },
 });

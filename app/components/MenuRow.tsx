@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { IconTile, type IconTone } from './IconTile';
+import { ListRow } from './ListRow';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   icon: IconName;
@@ -17,8 +17,8 @@ interface Props {
 
 /** A row of a ListCard. */
 export function MenuRow({ icon, tone, title, caption, accessory, onPress }: Props): ReactElement {
-  const content = (
-    <>
+  return (
+    <ListRow onPress={onPress} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
         <Text weight="medium">{title}</Text>
@@ -29,17 +29,8 @@ export function MenuRow({ icon, tone, title, caption, accessory, onPress }: Prop
         ) : null}
       </View>
       {accessory}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      {content}
-      <Icon name="chevron-right" color="secondaryText" />
-    </Touchable>
-  ) : (
-    <View accessible style={styles.row}>
-      {content}
-    </View>
+      {onPress && <Icon name="chevron-right" color="secondaryText" />}
+    </ListRow>
   );
 }
 

@@ -8,7 +8,8 @@ import { FittedText } from './FittedText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
+/** In a narrower tile only some changes would fit beside their caption, and neighbours would not align. */
+const MIN_INLINE_FOOTER_WIDTH = 150;
 
 interface Props {
   icon: IconName;
@@ -25,8 +26,8 @@ interface Props {
 }
 
 export function useTileWidth(): number {
-  const { contentWidth, fontScale } = usePageMetrics();
-  return fontScale >= SINGLE_COLUMN_FONT_SCALE ? contentWidth : Math.floor((contentWidth - spacing.gap) / 2);
+  const { contentWidth, isLargeText } = usePageMetrics();
+  return isLargeText ? contentWidth : Math.floor((contentWidth - spacing.gap) / 2);
 }
 
 export function MetricTile({ icon, label, value, note, caption, delta, deltaKind, testID }: Props): ReactElement {
@@ -48,7 +49,7 @@ export function MetricTile({ icon, label, value, note, caption, delta, deltaKind
             {note}
           </Text>
         )}
-        <View style={styles.footer}>
+        <View style={width < MIN_INLINE_FOOTER_WIDTH ? styles.stackedFooter : styles.footer}>
           {caption !== undefined && (
             <Text variant="caption" color="secondaryText" style={styles.text}>
               {caption}
@@ -79,5 +80,6 @@ const styles = StyleSheet.create({
     minHeight: 20,
     marginTop: 'auto',
   },
+  stackedFooter: { alignItems: 'flex-start', gap: 4 },
   text: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, spacing, TOUCH_TARGET } from '@/config/layout';
+import { radius, spacing, TOUCH_TARGET, usePageMetrics } from '@/config/layout';
 import { createThemedStyles } from '@/config/theme';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './SectionHeader';
@@ -20,13 +20,23 @@ interface Props {
 /** A banner of one or two lines. */
 export function Notice({ icon, message, tone = 'neutral', action, accessory, testID }: Props): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = usePageMetrics();
   const isNeutral = tone === 'neutral';
   const color = isNeutral ? 'text' : tone;
   useAnnouncement(isNeutral ? undefined : message);
   return (
-    <View role={isNeutral ? undefined : 'alert'} style={[styles.notice, styles[tone]]} testID={testID}>
+    <View
+      role={isNeutral ? undefined : 'alert'}
+      style={[styles.notice, styles[tone], isLargeText && styles.wrapped]}
+      testID={testID}
+    >
       <Icon name={icon} size={18} color={isNeutral ? 'primary' : tone} />
-      <Text variant="label" weight={isNeutral ? 'regular' : 'medium'} color={color} style={styles.message}>
+      <Text
+        variant="label"
+        weight={isNeutral ? 'regular' : 'medium'}
+        color={color}
+        style={[styles.message, isLargeText && styles.fullLine]}
+      >
         {message}
       </Text>
       {accessory}
@@ -55,5 +65,8 @@ const useStyles = createThemedStyles((colors) => ({
   warning: { backgroundColor: colors.warningFill },
   negative: { backgroundColor: colors.negativeFill },
   message: { flex: 1, paddingVertical: 10 },
+  // The accessory or action moves below the message.
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingVertical: 6 },
+  fullLine: { minWidth: '80%' },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 }));

@@ -5,7 +5,7 @@ import type { IconName } from './Icon';
 import { Pill } from './Pill';
 
 /** The average width that a pill with a short label needs, its gap included. */
-const MIN_PILL_WIDTH = 54;
+const MIN_PILL_WIDTH = 57;
 
 interface Props<Value> {
   /** An option with an `icon` shows only that, and its label is spoken. */
@@ -32,7 +32,7 @@ export function PillTabs<Value>({ options, value, onChange }: Props<Value>): Rea
           isActive={option.value === value}
           isCompact
           onPress={() => onChange(option.value)}
-          style={[styles.pill, minSize]}
+          style={[(needsTwoLines || !option.icon) && styles.stretched, minSize]}
         />
       ))}
     </View>
@@ -41,5 +41,5 @@ export function PillTabs<Value>({ options, value, onChange }: Props<Value>): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
-  pill: { flexGrow: 1 },
+  stretched: { flexGrow: 1 },
 });

@@ -27,7 +27,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, isPushed, selector, action }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { contentWidth, fontScale } = usePageMetrics();
+  const { contentWidth, fontScale, isLargeText } = usePageMetrics();
 
   const variant = isPushed ? 'title' : 'largeTitle';
   const lineWidth = contentWidth - (isPushed ? BACK_BUTTON_WIDTH : 0) - (action ? TOUCH_TARGET : 0);
@@ -60,15 +60,15 @@ export function ScreenHeader({ title, subtitle, isPushed, selector, action }: Sc
           {action}
         </View>
       </View>
-      <View style={styles.secondLine}>
+      <View style={isLargeText ? styles.stackedLines : styles.secondLine}>
         {isSelectorBelow && selector}
         {subtitle !== undefined && (
           <Text
             variant="caption"
             color="secondaryText"
-            align={isSelectorBelow ? 'right' : 'left'}
+            align={isSelectorBelow && !isLargeText ? 'right' : 'left'}
             style={[
-              styles.subtitle,
+              !isLargeText && styles.subtitle,
               !isSelectorBelow && styles.raised,
               isPushed && !isSelectorBelow && styles.indented,
             ]}
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
   title: { flexShrink: 0, marginRight: 6 },
   controls: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   secondLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stackedLines: { alignItems: 'flex-start' },
   subtitle: { flex: 1, minWidth: 100 },
   raised: { marginTop: -3, marginBottom: 4 },
   indented: { marginLeft: BACK_BUTTON_WIDTH, marginTop: -6 },

@@ -21,5 +21,5 @@ export function SectionHeader({ title, action }: { title: string; action?: Actio
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44, marginTop: -2, marginBottom: -10 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
 });

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DecimalValue } from '@/api/types';
 import { DeltaBadge } from './DeltaBadge';
+import { ListRow } from './ListRow';
 import { ShareBar } from './ShareBar';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -17,9 +17,8 @@ interface Props {
 
 /** A ranked row of a ListCard: a name, its figure and change, and a share bar. */
 export function ShareRow({ label, caption, value, delta, sharePercent, onPress }: Props): ReactElement {
-  const Container = onPress ? Touchable : View;
   return (
-    <Container accessible style={styles.row} {...(onPress && { onPress })}>
+    <ListRow style={styles.row} onPress={onPress}>
       <View style={styles.line}>
         <View style={styles.names}>
           <Text variant="label" weight="medium">
@@ -41,7 +40,7 @@ export function ShareRow({ label, caption, value, delta, sharePercent, onPress }
         </View>
       </View>
       <ShareBar percent={sharePercent} />
-    </Container>
+    </ListRow>
   );
 }
 
@@ -50,5 +49,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
   names: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   badge: { minWidth: 62, alignItems: 'flex-end' },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, maxWidth: '100%' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
 });

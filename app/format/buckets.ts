@@ -36,8 +36,8 @@ export function labelBuckets<Bucket extends { date: string; hour: number | null 
 }
 
 /** True for an hour of today that the last sync has not reached. Its figures are missing, not zero. */
-export function isHourPending(hour: number | null, revenue: string, cutoffHour: number | undefined): boolean {
-  return hour !== null && cutoffHour !== undefined && hour >= cutoffHour && Number(revenue) === 0;
+export function isHourPending(hour: number | null, figure: string | number, cutoffHour: number | undefined): boolean {
+  return hour !== null && cutoffHour !== undefined && hour >= cutoffHour && Number(figure) === 0;
 }
 
 interface SyncState {

@@ -2,6 +2,7 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 export const ISO_DATE = 'YYYY-MM-DD';
+export const DAYS_PER_WEEK = 7;
 
 /** Calendar dates are ISO strings. They are parsed as UTC, so the phone's time zone never shifts them. */
 export function parseDate(date: string): moment.Moment {

@@ -12,10 +12,10 @@ export const MEASURES = {
   margin_percent: { icon: 'percent-outline', deltaField: 'margin_percent_delta_points', deltaKind: 'points' },
 } as const;
 
-export function getComparisonCell(
-  comparison: Schemas['Comparison'],
-  measure: Measure
-): Record<'value' | 'previous' | 'delta', DecimalValue> {
+/** A figure, last year's, and the change between them. */
+export type ComparedCell = Record<'value' | 'previous' | 'delta', DecimalValue>;
+
+export function getComparisonCell(comparison: Schemas['Comparison'], measure: Measure): ComparedCell {
   return {
     value: comparison.current[measure],
     previous: comparison.previous[measure],

@@ -1,10 +1,12 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { FittedText } from '@/components/FittedText';
 import { Icon, type IconName } from '@/components/Icon';
+import { ScaledText } from '@/components/ScaledText';
 import { Touchable } from '@/components/Touchable';
+import { usePageMetrics } from '@/config/layout';
 import { createThemedStyles } from '@/config/theme';
+import { estimateTextWidth, textVariants } from '@/config/typography';
 
 export function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -18,6 +20,11 @@ export function buildTabOptions(title: string, icon: IconName): BottomTabNavigat
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const { fontScale } = usePageMetrics();
+  const titleWidths = Object.values(descriptors).map(({ options }) =>
+    estimateTextWidth(options.title ?? '', textVariants.caption.fontSize)
+  );
+  const scale = Math.min(fontScale, (width / state.routes.length - 2) / Math.max(...titleWidths));
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -33,14 +40,15 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
             style={styles.tab}
           >
             {tabBarIcon?.({ focused, color: '', size: 24 })}
-            <FittedText
+            <ScaledText
               variant="caption"
               weight="medium"
               color={focused ? 'primary' : 'secondaryText'}
-              maxWidth={width / state.routes.length - 2}
+              scale={scale}
+              numberOfLines={1}
             >
               {title}
-            </FittedText>
+            </ScaledText>
           </Touchable>
         );
       })}

@@ -7,7 +7,7 @@ for (const login of ['owner', 'stress'] as const) {
     await expect(page.getByTestId('tile-stock-value')).toBeVisible();
     await captureScreen(`stock-${login}`);
 
-    await page.getByRole('button', { name: t('stock.filters.brand.all') }).click();
+    await page.getByRole('button', { name: t('filters.brand.all') }).click();
     await captureScreen(`stock-brands-${login}`, { fullContent: false });
 
     await page.getByRole('radio').nth(1).click();

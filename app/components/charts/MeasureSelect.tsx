@@ -28,6 +28,13 @@ export function MeasureSelect<Value>(props: Props<Value>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 2, marginVertical: -12 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 2,
+    paddingVertical: 12,
+    marginVertical: -12,
+  },
   label: { flexShrink: 1 },
 });

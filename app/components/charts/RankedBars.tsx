@@ -15,6 +15,8 @@ export interface RankedBar {
   text: string;
   /** Last year's value, drawn as a thin bar below. */
   previous?: number;
+  /** Ends the screen reader's label, with what the bars alone convey. */
+  description?: string;
   onPress(): void;
 }
 
@@ -33,17 +35,24 @@ export function RankedBars({ bars }: { bars: readonly RankedBar[] }): ReactEleme
 
   return (
     <View style={styles.list}>
-      {bars.map(({ key, label, value, text, previous, onPress }) => (
-        <Touchable key={key} aria-label={`${label}, ${text}`} onPress={onPress} style={styles.row}>
+      {bars.map(({ key, label, value, text, previous, description, onPress }) => (
+        <Touchable
+          key={key}
+          aria-label={[label, text, description].filter(Boolean).join(', ')}
+          onPress={onPress}
+          style={styles.row}
+        >
           <View style={styles.line}>
-            <Text variant="label" numberOfLines={2} style={styles.label}>
+            <Text variant="label" style={styles.label}>
               {label}
             </Text>
             <Text variant="label" weight="bold" color={value < 0 ? 'negative' : 'text'}>
               {text}
             </Text>
           </View>
-          <View style={[styles.bar, value < 0 && styles.negative, getExtent(value)]} />
+          <View style={styles.track}>
+            <View style={[styles.bar, value < 0 && styles.negative, getExtent(value)]} />
+          </View>
           {previous !== undefined && <View style={[styles.previous, getExtent(previous)]} />}
         </Touchable>
       ))}
@@ -55,8 +64,9 @@ const useStyles = createThemedStyles((colors) => ({
   list: { marginTop: 8, marginBottom: -4 },
   row: { justifyContent: 'center', gap: 3, paddingVertical: 7 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 12 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  bar: { height: 10, borderRadius: 3, backgroundColor: colors.primary },
+  label: { flexGrow: 1, flexShrink: 1, minWidth: '50%', flexBasis: 0 },
+  track: { borderRadius: 3, backgroundColor: colors.divider },
+  bar: { height: 8, borderRadius: 3, backgroundColor: colors.primary },
   negative: { backgroundColor: colors.negative },
   previous: { height: 4, borderRadius: 2, backgroundColor: colors.previousSeries },
 }));

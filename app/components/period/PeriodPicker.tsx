@@ -7,17 +7,18 @@ import { PillTabs } from '../PillTabs';
 import { PeriodStepper, type PeriodStepperProps } from './PeriodStepper';
 import { RangeSheet } from './RangeSheet';
 
-export const PERIOD_PRESETS = {
+const PERIOD_PRESETS = {
   today: { mode: 'day' },
   yesterday: { mode: 'day', to: YESTERDAY },
   sevenDays: { mode: 'rolling_week' },
   rollingWeek: { mode: 'rolling_week' },
   fixedWeek: { mode: 'fixed_week' },
+  week: { mode: 'fixed_week' },
   month: { mode: 'month' },
   year: { mode: 'year' },
 } satisfies Record<string, { mode: PeriodMode; to?: string }>;
 
-export type PresetName = keyof typeof PERIOD_PRESETS;
+type PresetName = keyof typeof PERIOD_PRESETS;
 
 const DEFAULT_PRESETS: PresetName[] = ['today', 'yesterday', 'sevenDays', 'month', 'year'];
 

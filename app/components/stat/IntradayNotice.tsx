@@ -19,11 +19,11 @@ interface Props {
 export function IntradayNotice({ measure, period, cutoffHour, delta, deltaKind }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatHour } = useFormat();
-  const weekday = period.from === period.to ? '' : `${formatDate(period.to, 'weekday')} `;
+  const values = { measure, time: formatHour(cutoffHour), weekday: formatDate(period.to, 'weekday') };
   return (
     <Notice
       icon="clock-outline"
-      message={t('common.sameHour', { measure, time: weekday + formatHour(cutoffHour) })}
+      message={t(period.from === period.to ? 'common.sameHour' : 'common.sameHourOnWeekday', values)}
       accessory={<DeltaBadge value={delta} kind={deltaKind} />}
       testID="intraday-comparison"
     />

@@ -95,7 +95,7 @@ export function StatScreen(props: Props): ReactElement {
     <Screen header={{ title, subtitle, isPushed, selector, action: exportButton }} toast={toast}>
       <TableList
         table={hasContent ? table : undefined}
-        contentContainerStyle={pageStyle}
+        contentContainerStyle={[pageStyle, !controls && styles.withoutControls]}
         refreshControl={refreshControl}
         footer={hasContent && <Footnote>{props.footnote ?? t('common.excludesVat')}</Footnote>}
       >
@@ -110,4 +110,5 @@ export function StatScreen(props: Props): ReactElement {
 const styles = StyleSheet.create({
   // The controls' touch targets are taller than their pills.
   controls: { marginBottom: -5 },
+  withoutControls: { paddingTop: 5 },
 });

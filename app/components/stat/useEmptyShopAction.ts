@@ -11,6 +11,6 @@ export function useEmptyShopAction(query: StatisticQuery<unknown>): MessageState
   const { shops } = useProfile();
   const hasOtherShops = useSelectedShop() !== undefined && shops.length > 1;
   return hasOtherShops
-    ? { label: t('stock.showCompanyTotal'), onPress: () => dispatch(shopSelected(null)) }
+    ? { label: t('common.showCompanyTotal'), onPress: () => dispatch(shopSelected(null)) }
     : { label: t('common.checkAgain'), onPress: query.refetch, isBusy: query.isFetching };
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, spacing } from '@/config/layout';
+import { radius, spacing, usePageMetrics } from '@/config/layout';
 import { createThemedStyles } from '@/config/theme';
 import { Icon } from '../Icon';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { SORT_ICON_WIDTH } from './layout';
 import { LABEL_COLUMN_ID } from './model';
 import { ScaledText } from '../ScaledText';
 import { findDeltaColumn } from './TableRowView';
@@ -16,32 +17,39 @@ interface SortButtonProps {
   table: Table;
   columnId: string;
   title: string;
+  /** Defaults to the scale of the table's figures. */
+  scale?: number;
   style: StyleProp<ViewStyle>;
 }
 
-function SortButton({ table, columnId, title, style }: SortButtonProps): ReactElement {
+function SortButton({ table, columnId, title, scale = table.layout.textScale, style }: SortButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isDescending } = table.sort;
   const isSorted = table.sort.columnId === columnId;
+  const isLabel = columnId === LABEL_COLUMN_ID;
+  // The arrow's room stays free, so that neighbouring titles never touch.
+  const arrowSpace = !isLabel && !isSorted && { paddingLeft: SORT_ICON_WIDTH * scale };
   const order = isSorted ? (isDescending ? 'sortedDescending' : 'sortedAscending') : 'sortBy';
   return (
     <Touchable
       aria-label={t(`table.${order}`, { column: title })}
       onPress={() => table.toggleSort(columnId)}
-      style={[styles.sortButton, style]}
+      style={[styles.sortButton, arrowSpace, style]}
     >
       <ScaledText
-        scale={table.layout.textScale}
+        scale={scale}
         variant="caption"
         weight="medium"
         color={isSorted ? 'primary' : 'secondaryText'}
-        align={columnId === LABEL_COLUMN_ID ? 'left' : 'right'}
+        align={isLabel ? 'left' : 'right'}
         style={styles.shrink}
       >
         {title}
       </ScaledText>
-      {isSorted && <Icon name={isDescending ? 'arrow-down' : 'arrow-up'} size={12} color="primary" />}
+      {isSorted && (
+        <Icon name={isDescending ? 'arrow-down' : 'arrow-up'} size={SORT_ICON_WIDTH * scale} color="primary" />
+      )}
     </Touchable>
   );
 }
@@ -51,6 +59,7 @@ export function TableToolbar({ table }: { table: Table }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { model, layout } = table;
+  const { fontScale } = usePageMetrics();
   const deltaColumn = findDeltaColumn(layout, table.sort.columnId);
   return (
     <View style={styles.toolbar}>
@@ -61,9 +70,15 @@ export function TableToolbar({ table }: { table: Table }): ReactElement {
       )}
       {layout.isStacked && (
         <View style={styles.labelLine}>
-          <SortButton table={table} columnId={LABEL_COLUMN_ID} title={model.labelTitle} style={styles.label} />
+          <SortButton
+            table={table}
+            columnId={LABEL_COLUMN_ID}
+            title={model.labelTitle}
+            scale={fontScale}
+            style={styles.stackedLabel}
+          />
           {deltaColumn && (
-            <Text variant="caption" color="secondaryText" align="right" style={styles.shrink}>
+            <Text variant="caption" color="secondaryText" align="right" style={styles.deltaTitle}>
               {t('table.deltaOf', { column: deltaColumn.title })}
             </Text>
           )}
@@ -121,6 +136,8 @@ const useStyles = createThemedStyles((colors) => ({
   stackedTitles: { flexWrap: 'wrap' },
   sortButton: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   label: { flex: 1, justifyContent: 'flex-start' },
+  stackedLabel: { flexShrink: 1, justifyContent: 'flex-start' },
+  deltaTitle: { flex: 1, paddingVertical: 8 },
   shrink: { flexShrink: 1 },
   footer: {
     minHeight: 10,

@@ -36,6 +36,8 @@ export function TableList({ table, footer, children, ...listProps }: Props): Rea
   const animated = !useReducedMotion();
   const items: Item[] = table ? [HEADER_ITEM, ...table.visibleRows] : [];
 
+  // A message or a skeleton is alone on the page, and takes all of its height.
+  const isFilling = !table && !footer;
   const revealedRow = table?.revealedRow;
   const lastScrolledRow = useRef<Table['revealedRow']>(undefined);
   const [scrollAttempt, setScrollAttempt] = useState(0);
@@ -69,12 +71,12 @@ export function TableList({ table, footer, children, ...listProps }: Props): Rea
         table ? item === HEADER_ITEM ? <TableHeader table={table} /> : <TableRowView table={table} item={item} /> : null
       }
       ListHeaderComponent={
-        <View style={[styles.sections, !table && styles.filling]}>
+        <View style={[styles.sections, isFilling && styles.filling]}>
           {children}
           {table && <TableToolbar table={table} />}
         </View>
       }
-      ListHeaderComponentStyle={!table && styles.filling}
+      ListHeaderComponentStyle={isFilling && styles.filling}
       ListFooterComponent={
         <View style={styles.sections}>
           {table ? <TableFooter table={table} /> : <View />}

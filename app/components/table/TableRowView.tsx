@@ -6,12 +6,12 @@ import { createThemedStyles } from '@/config/theme';
 import { useFormat } from '@/format/FormatContext';
 import { DeltaBadge } from '../DeltaBadge';
 import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { ScaledText } from '../ScaledText';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { CHEVRON_WIDTH, formatCell, type ColumnLayout, type TableLayout } from './layout';
 import type { TableCell } from './model';
 import type { VisibleRow } from './rows';
-import { ScaledText } from '../ScaledText';
 import type { Table } from './useTable';
 
 /** The column whose change the rows show: the sorted one if it has a comparison, else the first that has. */
@@ -85,7 +85,6 @@ const MemoizedRow = memo(function Row(props: Props): ReactElement {
   const description = useRowDescription(props, deltaColumn);
   const isParent = role === 'parent';
   const onPress = isParent ? () => setExpanded(row.key, !isExpanded) : row.onPress;
-  const Container = onPress ? Touchable : View;
 
   const label = (
     <View style={[styles.label, !layout.isStacked && styles.inlineLabel, role === 'child' && styles.childLabel]}>
@@ -109,13 +108,12 @@ const MemoizedRow = memo(function Row(props: Props): ReactElement {
 
   return (
     <View style={styles.card}>
-      <Container
-        accessible
+      <ListRow
         aria-label={description}
         aria-expanded={isParent ? isExpanded : undefined}
         style={[styles.surface, role === 'child' && styles.childSurface, isHighlighted && styles.highlighted]}
         testID={`row-${row.key}`}
-        {...(onPress && { onPress })}
+        onPress={onPress}
       >
         <View style={[styles.row, !isFirst && styles.divider]}>
           {layout.isStacked && label}
@@ -126,7 +124,7 @@ const MemoizedRow = memo(function Row(props: Props): ReactElement {
             ))}
           </View>
         </View>
-      </Container>
+      </ListRow>
     </View>
   );
 });
@@ -150,7 +148,7 @@ const CARD_EDGE = 4;
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingHorizontal: CARD_EDGE, backgroundColor: colors.card },
   surface: { paddingHorizontal: spacing.card - CARD_EDGE },
-  childSurface: { backgroundColor: colors.background },
+  childSurface: { backgroundColor: colors.sheet },
   highlighted: { backgroundColor: colors.primaryTint },
   row: { minHeight: TOUCH_TARGET, justifyContent: 'center', gap: 4, paddingVertical: 10 },
   divider: { borderTopWidth: 1, borderTopColor: colors.divider },

@@ -1,13 +1,14 @@
 import type { DecimalValue } from '@/api/types';
-import { estimateTextWidth, textVariants } from '@/config/typography';
+import { TOUCH_TARGET } from '@/config/layout';
+import { estimateTextWidth, textVariants, type TextVariant } from '@/config/typography';
 import type { NumberFormat } from '@/format/numbers';
 import { DELTA_BADGE_PADDING } from '../DeltaBadge';
 import type { TableColumn, TableModel, TableRow } from './model';
 
 const COLUMN_GAP = 8;
 const MIN_TEXT_SHRINK = 0.8;
-const SORT_ICON_WIDTH = 12;
 const MAX_RESERVED_LABEL_WIDTH = 116;
+export const SORT_ICON_WIDTH = 12;
 export const CHEVRON_WIDTH = 20;
 
 export interface ColumnLayout extends TableColumn {
@@ -75,6 +76,11 @@ function measureColumn(column: TableColumn, rows: TableRow[], format: NumberForm
   return { ...column, headerTitle, width };
 }
 
+function estimateLongestWidth(texts: string[], variant: TextVariant): number {
+  const longestText = texts.reduce((longest, text) => (text.length > longest.length ? text : longest), '');
+  return estimateTextWidth(longestText, textVariants[variant].fontSize);
+}
+
 /** Equal columns on two lines, for figures that would be too small on one. */
 function wrapColumns(columns: ColumnLayout[], width: number, fontScale: number): TableLayout {
   const columnWidth = Math.floor(width / Math.ceil(columns.length / 2));
@@ -98,11 +104,18 @@ export function calculateTableLayout(
     .map((column) => measureColumn(column, rows, format));
   const figuresWidth = columns.reduce((sum, column) => sum + column.width, 0);
 
-  const longestLabel = rows.reduce((longest, { label }) => (label.length > longest.length ? label : longest), '');
-  const hasCaptions = rows.some((row) => row.caption !== undefined);
   const chevronWidth = rows.some((row) => row.children?.length || row.onPress) ? CHEVRON_WIDTH : 0;
-  const textWidth = hasCaptions ? Infinity : estimateTextWidth(longestLabel, textVariants.label.fontSize);
-  const labelWidth = (Math.min(textWidth, MAX_RESERVED_LABEL_WIDTH) + chevronWidth) * fontScale;
+  const textWidth = Math.max(
+    estimateLongestWidth(
+      rows.map(({ label }) => label),
+      'label'
+    ),
+    estimateLongestWidth(
+      rows.map(({ caption = '' }) => caption),
+      'caption'
+    )
+  );
+  const labelWidth = Math.max((Math.min(textWidth, MAX_RESERVED_LABEL_WIDTH) + chevronWidth) * fontScale, TOUCH_TARGET);
 
   const spareWidth = width - labelWidth - figuresWidth * fontScale;
   const isStacked = spareWidth < 0 || columns.some((column) => column.hasComparison);

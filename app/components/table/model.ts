@@ -45,6 +45,9 @@ export interface TableRow {
 
 export const LABEL_COLUMN_ID = 'label';
 
+/** A shorter table is read at a glance, and shows no search field. */
+export const MIN_SEARCHABLE_ROW_COUNT = 10;
+
 export interface TableSort {
   columnId: string;
   isDescending: boolean;

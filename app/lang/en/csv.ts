@@ -6,6 +6,7 @@ export const csv = {
   deltaPoints: '{{column}} change in points',
   date: 'Date',
   comparisonDate: 'Comparison date',
+  groupCode: 'Group code',
   saveFailed: 'The file could not be saved. Free up some space and try again.',
   shareFailed: 'The file is saved in Exports, but could not be shared.',
 };

@@ -5,6 +5,7 @@ export const flyers = {
   start: 'Start',
   end: 'End',
   running: 'Running now',
+  quantity: 'Quantity',
   shortQuantity: 'Qty',
   unitsSold: 'Units sold: {{quantity}} vs {{previous}}',
   flyerCount_one: '{{count}} flyer',

@@ -5,6 +5,7 @@ import { common } from './common';
 import { csv } from './csv';
 import { errors } from './errors';
 import { exportFiles } from './exportFiles';
+import { filters } from './filters';
 import { flyers } from './flyers';
 import { forecast } from './forecast';
 import { guarantees } from './guarantees';
@@ -31,6 +32,7 @@ export const en = {
   csv,
   errors,
   exportFiles,
+  filters,
   flyers,
   forecast,
   guarantees,

@@ -14,7 +14,6 @@ export const inventory = {
   countedOn: 'Counted {{dates}}',
   firstCountDate: 'Oldest count',
   lastCountDate: 'Latest count',
-  groupCode: 'Group code',
   largestDifferences: 'Largest shortages and surpluses',
   allMatch: 'Every count matches the book stock.',
   countsTab: 'Counts by group',

@@ -15,6 +15,7 @@ export const period = {
     sevenDays: '7 days',
     rollingWeek: 'Rolling week',
     fixedWeek: 'Fixed week',
+    week: 'Week',
     month: 'Month',
     year: 'Year',
   },

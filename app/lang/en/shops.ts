@@ -15,6 +15,7 @@ export const shops = {
   allShops: 'All shops',
   likeForLike: 'Like for like',
   noLikeForLike: 'No shop sold in both periods',
+  rank: 'Rank {{rank}}',
   share: '{{percent}} of total',
   notReported: 'No data today',
   notLikeForLike: 'Not like for like',

@@ -1,14 +1,7 @@
 export const stock = {
-  filters: {
-    group: { title: 'Group', all: 'All groups', clear: 'Clear the group filter' },
-    brand: { title: 'Brand', all: 'All brands', clear: 'Clear the brand filter' },
-  },
-  clearFilters: 'Clear filters',
-  showCompanyTotal: 'Show company total',
   stock: 'Stock',
   stockValue: 'Stock value',
   stockQuantity: 'Stock quantity',
-  quantity: 'Quantity',
   units_one: '{{quantity}} unit',
   units_other: '{{quantity}} units',
   averageStock: 'Average stock',

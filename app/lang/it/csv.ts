@@ -6,6 +6,7 @@ export const csv = {
   deltaPoints: '{{column}} variazione in punti',
   date: 'Data',
   comparisonDate: 'Data di confronto',
+  groupCode: 'Codice gruppo',
   saveFailed: 'Impossibile salvare il file. Libera spazio e riprova.',
   shareFailed: 'Il file è salvato in Esportazioni, ma non è stato possibile condividerlo.',
 };

@@ -5,6 +5,7 @@ export const flyers = {
   start: 'Inizio',
   end: 'Fine',
   running: 'In corso',
+  quantity: 'Quantità',
   shortQuantity: 'Q.tà',
   unitsSold: 'Unità vendute: {{quantity}} vs {{previous}}',
   flyerCount_one: '{{count}} volantino',

@@ -4,7 +4,7 @@ export const home = {
   subtitle: '{{date}} · aggiornato: {{time}}',
   waitingTitle: 'In attesa della prima sincronizzazione',
   waitingMessage: 'I tuoi dati compariranno qui appena il gestionale li avrà inviati.',
-  versusSameHour: 'vs anno prec. fino alle {{time}}',
+  versusSameHour: 'vs anno prec. alle {{time}}',
   versusWholeDay: 'vs giorno intero',
   chartSummary:
     'Ricavi nel corso della giornata: {{current}} finora, contro {{previous}} dell’intera giornata dell’anno precedente.',

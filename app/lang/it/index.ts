@@ -6,6 +6,7 @@ import { common } from './common';
 import { csv } from './csv';
 import { errors } from './errors';
 import { exportFiles } from './exportFiles';
+import { filters } from './filters';
 import { flyers } from './flyers';
 import { forecast } from './forecast';
 import { guarantees } from './guarantees';
@@ -32,6 +33,7 @@ export const it: typeof en = {
   csv,
   errors,
   exportFiles,
+  filters,
   flyers,
   forecast,
   guarantees,

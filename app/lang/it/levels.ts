@@ -14,7 +14,7 @@ export const levels = {
     pos: 'Per punto vendita',
   },
   unassigned: 'Non assegnato',
-  moversTitle: 'Cosa ha mosso il margine',
+  moversTitle: 'Cosa ha inciso sul margine',
   otherMovers: 'Altri {{rowCount}}…',
   todayIncomplete: 'Oggi è incompleto: il confronto è con un giorno intero.',
   dateIncomplete: 'I dati di {{date}} sono incompleti.',

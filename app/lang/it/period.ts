@@ -15,6 +15,7 @@ export const period = {
     sevenDays: '7 giorni',
     rollingWeek: 'Sett. mobile',
     fixedWeek: 'Sett. fissa',
+    week: 'Settimana',
     month: 'Mese',
     year: 'Anno',
   },

@@ -15,6 +15,7 @@ export const shops = {
   allShops: 'Tutti',
   likeForLike: 'Pari rete',
   noLikeForLike: 'Nessun negozio con vendite in entrambi i periodi',
+  rank: 'Posizione {{rank}}',
   share: '{{percent}} del totale',
   notReported: 'Nessun dato oggi',
   notLikeForLike: 'Fuori parità di rete',

@@ -1,14 +1,7 @@
 export const stock = {
-  filters: {
-    group: { title: 'Gruppo', all: 'Tutti i gruppi', clear: 'Rimuovi il filtro sul gruppo' },
-    brand: { title: 'Marca', all: 'Tutte le marche', clear: 'Rimuovi il filtro sulla marca' },
-  },
-  clearFilters: 'Rimuovi i filtri',
-  showCompanyTotal: 'Mostra il totale azienda',
   stock: 'Giacenza',
   stockValue: 'Valore giacenza',
   stockQuantity: 'Quantità in giacenza',
-  quantity: 'Quantità',
   units_one: '{{quantity}} unità',
   units_other: '{{quantity}} unità',
   averageStock: 'Giacenza media',
@@ -26,8 +19,9 @@ export const stock = {
   carriedForwardShops_one: 'Riportata per {{count}} negozio',
   carriedForwardShops_other: 'Riportata per {{count}} negozi',
   carriedForwardColumn: 'Negozi con giacenza riportata',
-  carriedForwardNotice_one: '{{count}} negozio non ha inviato questo mese: è riportata la sua ultima giacenza.',
-  carriedForwardNotice_other: '{{count}} negozi non hanno inviato questo mese: è riportata la loro ultima giacenza.',
+  carriedForwardNotice_one: '{{count}} negozio non ha inviato dati questo mese: è riportata la sua ultima giacenza.',
+  carriedForwardNotice_other:
+    '{{count}} negozi non hanno inviato dati questo mese: è riportata la loro ultima giacenza.',
   noStock: 'Non risultano giacenze, acquisti o vendite negli ultimi 12 mesi.',
   noMatchingStock: 'Con questi filtri non risultano giacenze, acquisti o vendite negli ultimi 12 mesi.',
   footnote:

@@ -38,6 +38,12 @@ describe('an hour after the last sync', () => {
     ]);
   });
 
+  test('has no value in today’s row of a heat map before the first sync', () => {
+    const model = buildHeatMapModel({ ...buildPeriodData('2026-11-13'), intraday_comparison: null }, format);
+
+    expect(model?.rows.map(({ cells }) => cells[0]?.average)).toEqual(['0', null]);
+  });
+
   test('is zero in a heat map that also holds an earlier Thursday', () => {
     expect(listAverages('2026-11-12')).toEqual([
       ['Wed', '0'],

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { DecimalValue, Schemas } from '@/api/types';
+import type { ComparedCell } from '@/format/measures';
 import type { NumberFormat } from '@/format/numbers';
 
 export const COMPARED_FIGURES = [
@@ -12,8 +13,6 @@ export const COMPARED_FIGURES = [
 ] as const;
 
 export type DeskFigure = (typeof COMPARED_FIGURES)[number];
-
-export type ComparedCell = Record<'value' | 'previous' | 'delta', DecimalValue>;
 
 export function getDeskCell(comparison: Schemas['DeskComparison'], figure: DeskFigure): ComparedCell {
   return {

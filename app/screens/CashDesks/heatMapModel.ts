@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
 import { LABEL_COLUMN_ID, type TableModel } from '@/components/table/model';
-import { countDays, ISO_DATE, parseDate } from '@/format/calendar';
+import { getCutoffHour, isHourPending } from '@/format/buckets';
+import { countDays, DAYS_PER_WEEK, ISO_DATE, parseDate } from '@/format/calendar';
 import { capitalize, type DateFormat } from '@/format/dates';
 import { roundDecimal, type NumberFormat } from '@/format/numbers';
-
-const DAYS_PER_WEEK = 7;
 
 export interface HeatMapCell {
   hour: number;
@@ -33,18 +32,19 @@ export function formatAverage(average: string | null, format: NumberFormat): str
 
 /** Returns undefined when the period has no heat map. */
 export function buildHeatMapModel(data: Schemas['CashDesksResponse'], format: DateFormat): HeatMapModel | undefined {
-  const { heat_map: heatMap, period, intraday_comparison: intraday } = data;
+  const { heat_map: heatMap, period } = data;
   if (!heatMap) return undefined;
+  const cutoffHour = getCutoffHour(data);
 
   const rows = heatMap.rows.map(({ weekday, day_count: dayCount, cells }): HeatMapRow => {
     const date = parseDate(period.to).isoWeekday(weekday).format(ISO_DATE);
     // In a longer period the row of today's weekday also holds complete days.
-    const isOnlyToday = intraday !== null && date === period.to && countDays(period.from, period.to) === DAYS_PER_WEEK;
+    const isOnlyLastDay = date === period.to && countDays(period.from, period.to) === DAYS_PER_WEEK;
     return {
       label: capitalize(format.formatDate(date, 'weekday')),
       dayCount,
       cells: cells.map(({ hour, receipt_count: receiptCount, average_receipt_count: average }) =>
-        isOnlyToday && hour >= intraday.cutoff_hour && receiptCount === 0
+        isOnlyLastDay && isHourPending(hour, receiptCount, cutoffHour)
           ? { hour, receiptCount: null, average: null }
           : { hour, receiptCount, average }
       ),

@@ -3,7 +3,7 @@ import type { Schemas } from '@/api/types';
 import { LABEL_COLUMN_ID, type TableColumn, type TableModel } from '@/components/table/model';
 import { getCutoffHour, isHourPending } from '@/format/buckets';
 import type { DateFormat } from '@/format/dates';
-import type { ComparedCell } from './deskFigures';
+import type { ComparedCell } from '@/format/measures';
 
 export const SLOT_MEASURES = ['receipt_count', 'receipt_revenue'] as const;
 

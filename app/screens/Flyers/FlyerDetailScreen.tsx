@@ -38,7 +38,7 @@ export function FlyerDetailScreen({ route: { params } }: RootScreenProps<'FlyerD
 
   const wholeRange = data && findWholeFlyerRange(data.flyer, data.period, today);
   const showWholeFlyer = wholeRange && { label: t('flyers.showWholeFlyer'), onPress: () => setSelection(wholeRange) };
-  const clearFilter = group && { label: t('stock.clearFilters'), onPress: () => setGroup(undefined) };
+  const clearFilter = group && { label: t('filters.clearAll'), onPress: () => setGroup(undefined) };
   const emptyShopAction = useEmptyShopAction(query);
   const emptyState = {
     icon: SCREEN_ICONS.flyers,

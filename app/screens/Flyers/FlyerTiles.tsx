@@ -27,7 +27,7 @@ export function FlyerTiles({ data: { totals, days, groups } }: { data: Schemas['
       ))}
       <MetricTile
         icon="basket-outline"
-        label={t('stock.quantity')}
+        label={t('flyers.quantity')}
         value={formatQuantity(totals.qty)}
         caption={t('flyers.groupCount', { count: groups.length })}
         testID="flyer-quantity"

@@ -9,7 +9,7 @@ export const FLYER_MEASURE_NAMES = [...MEASURE_NAMES, 'qty'] as const;
 export type FlyerMeasure = (typeof FLYER_MEASURE_NAMES)[number];
 
 export function getFlyerMeasureTitle(t: TFunction, measure: FlyerMeasure): string {
-  return measure === 'qty' ? t('stock.quantity') : t(`measures.${measure}`);
+  return measure === 'qty' ? t('flyers.quantity') : t(`measures.${measure}`);
 }
 
 export function listFlyerMeasureOptions(t: TFunction): Option<FlyerMeasure>[] {

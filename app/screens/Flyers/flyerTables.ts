@@ -2,8 +2,13 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
 import type { FilterOption } from '@/components/FilterPill';
 import { buildComparisonColumns } from '@/components/table/comparison';
-import { LABEL_COLUMN_ID, type TableColumn, type TableModel, type TableRow } from '@/components/table/model';
-import { MIN_SEARCHABLE_ROW_COUNT } from '@/components/table/searchable';
+import {
+  LABEL_COLUMN_ID,
+  MIN_SEARCHABLE_ROW_COUNT,
+  type TableColumn,
+  type TableModel,
+  type TableRow,
+} from '@/components/table/model';
 import { capitalize, type DateFormat } from '@/format/dates';
 import { describeFlyerDates } from './flyerDates';
 import { FLYER_MEASURE_NAMES } from './flyerMeasures';
@@ -18,7 +23,7 @@ interface TableOptions {
 function buildColumns(t: TFunction): TableColumn[] {
   return [
     ...buildComparisonColumns(t).map((column) => ({ ...column, hasComparison: false })),
-    { id: 'qty', title: t('flyers.shortQuantity'), exportTitle: t('stock.quantity'), kind: 'quantity' },
+    { id: 'qty', title: t('flyers.shortQuantity'), exportTitle: t('flyers.quantity'), kind: 'quantity' },
   ];
 }
 
@@ -44,7 +49,7 @@ export function buildFlyerTable(
       t('flyers.flyerCode'),
       t('flyers.start'),
       t('flyers.end'),
-      t('stock.filters.group.title'),
+      t('filters.group.title'),
     ],
     defaultSort: { columnId: LABEL_COLUMN_ID, isDescending: true },
     isSearchable: rows.length >= MIN_SEARCHABLE_ROW_COUNT,
@@ -55,7 +60,7 @@ export function buildFlyerTable(
       label: flyer.name,
       caption: describeFlyerDates(flyer, t, format),
       sortKey: flyer.start,
-      exportTexts: [flyer.name, flyer.flyer_id, flyer.start, flyer.end, group?.name ?? t('stock.filters.group.all')],
+      exportTexts: [flyer.name, flyer.flyer_id, flyer.start, flyer.end, group?.name ?? t('filters.group.all')],
       cells: buildCells(flyer),
       onPress: () => onPressFlyer(flyer),
     })),
@@ -69,8 +74,8 @@ export function buildFlyerGroupTable(
   return {
     id: 'flyer-groups',
     title: t('flyers.byGroup'),
-    labelTitle: t('stock.filters.group.title'),
-    exportTitles: [t('flyers.flyer'), t('stock.filters.group.title'), t('inventory.groupCode')],
+    labelTitle: t('filters.group.title'),
+    exportTitles: [t('flyers.flyer'), t('filters.group.title'), t('csv.groupCode')],
     defaultSort: { columnId: 'revenue', isDescending: true },
     isSearchable: groups.length >= MIN_SEARCHABLE_ROW_COUNT,
     columns: buildColumns(t),
@@ -92,7 +97,7 @@ export function buildFlyerDayTable(
     id: 'flyer-days',
     title: t('flyers.byDay'),
     labelTitle: t('period.units.day'),
-    exportTitles: [t('flyers.flyer'), t('stock.filters.group.title'), t('csv.date')],
+    exportTitles: [t('flyers.flyer'), t('filters.group.title'), t('csv.date')],
     defaultSort: { columnId: LABEL_COLUMN_ID, isDescending: false },
     columns: buildColumns(t),
     total: buildTotalRow(totals, t),
@@ -100,7 +105,7 @@ export function buildFlyerDayTable(
       key: day.date,
       label: capitalize(format.formatDate(day.date, 'weekdayDayMonth')),
       sortKey: day.date,
-      exportTexts: [flyer.name, group?.name ?? t('stock.filters.group.all'), day.date],
+      exportTexts: [flyer.name, group?.name ?? t('filters.group.all'), day.date],
       cells: buildCells(day),
     })),
   };

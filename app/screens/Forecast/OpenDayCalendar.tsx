@@ -6,13 +6,12 @@ import { ScaledText } from '@/components/ScaledText';
 import { Text } from '@/components/Text';
 import { usePageMetrics } from '@/config/layout';
 import { createThemedStyles } from '@/config/theme';
-import { parseDate, shiftDate } from '@/format/calendar';
+import { DAYS_PER_WEEK, parseDate, shiftDate } from '@/format/calendar';
 import { capitalize } from '@/format/dates';
 import { useFormat } from '@/format/FormatContext';
 
-const DAYS_PER_WEEK = 7;
 const CELL_GAP = 4;
-const MAX_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.2;
 const DAY_STATES = ['elapsed', 'remaining', 'closed'] as const;
 const TEXT_COLORS = { elapsed: 'onPrimary', remaining: 'text', closed: 'secondaryText' } as const;
 

@@ -53,6 +53,7 @@ export function OperatorRanking({ data, measure, onChangeMeasure, onPressOperato
           value: Number(row.current[measure]),
           previous: Number(row.previous[measure]),
           text: formatGuaranteeMeasure(format, measure, row.current[measure]),
+          description: `${t('common.lastYear')} ${formatGuaranteeMeasure(format, measure, row.previous[measure])}, ${row.pos_name}`,
           onPress: () => onPressOperator(getOperatorKey(row)),
         }))}
       />

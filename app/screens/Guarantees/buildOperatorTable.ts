@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
-import type { TableColumn, TableModel, TableRow } from '@/components/table/model';
-import { MIN_SEARCHABLE_ROW_COUNT } from '@/components/table/searchable';
+import { MIN_SEARCHABLE_ROW_COUNT, type TableColumn, type TableModel, type TableRow } from '@/components/table/model';
 import { getGuaranteeCell, GUARANTEE_MEASURE_NAMES, GUARANTEE_MEASURES } from './guaranteeMeasures';
 
 /** An operator code is unique only within its shop. */

@@ -1,4 +1,5 @@
 import type { DecimalValue, Schemas } from '@/api/types';
+import type { ComparedCell } from '@/format/measures';
 import type { NumberFormat } from '@/format/numbers';
 
 export const GUARANTEE_MEASURE_NAMES = ['count', 'value', 'average_value'] as const;
@@ -11,10 +12,7 @@ export const GUARANTEE_MEASURES = {
   average_value: { icon: 'scale-balance', kind: 'price' },
 } as const;
 
-export function getGuaranteeCell(
-  comparison: Schemas['GuaranteeComparison'],
-  measure: GuaranteeMeasure
-): Record<'value' | 'previous' | 'delta', DecimalValue> {
+export function getGuaranteeCell(comparison: Schemas['GuaranteeComparison'], measure: GuaranteeMeasure): ComparedCell {
   return {
     value: comparison.current[measure],
     previous: comparison.previous[measure],

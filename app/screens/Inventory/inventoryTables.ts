@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '@/api/types';
-import { LABEL_COLUMN_ID, type TableModel, type TableRow } from '@/components/table/model';
+import { LABEL_COLUMN_ID, MIN_SEARCHABLE_ROW_COUNT, type TableModel, type TableRow } from '@/components/table/model';
 import {
   buildMonthRow,
   buildMovementCells,
@@ -9,7 +9,6 @@ import {
   LATEST_FIRST,
   type Movements,
 } from '@/components/table/movements';
-import { MIN_SEARCHABLE_ROW_COUNT } from '@/components/table/searchable';
 import type { DateFormat } from '@/format/dates';
 
 export type InventoryFigures = Schemas['InventoryRow'] | Schemas['InventoryTotals'];
@@ -39,12 +38,12 @@ export function buildCountTable(
   format: DateFormat,
   onPressGroup: (code: string) => void
 ): TableModel {
-  const groupTitle = t('stock.filters.group.title');
+  const groupTitle = t('filters.group.title');
   return {
     id: 'inventory',
     title: t('inventory.countsTab'),
     labelTitle: groupTitle,
-    exportTitles: [groupTitle, t('inventory.groupCode'), t('inventory.firstCountDate'), t('inventory.lastCountDate')],
+    exportTitles: [groupTitle, t('csv.groupCode'), t('inventory.firstCountDate'), t('inventory.lastCountDate')],
     defaultSort: { columnId: 'shortage', isDescending: true },
     isSearchable: rows.length >= MIN_SEARCHABLE_ROW_COUNT,
     columns: [
@@ -81,12 +80,12 @@ export function buildMonthTable({ period, months, totals }: Movements, t: TFunct
 
 /** Only exported: the months that the groups' sheets show, in one file. */
 export function buildGroupMonthTable({ rows }: Schemas['InventoryResponse'], t: TFunction): TableModel {
-  const groupTitle = t('stock.filters.group.title');
+  const groupTitle = t('filters.group.title');
   return {
     id: 'inventory-group-months',
     title: t('inventory.groupMonthsTable'),
     labelTitle: groupTitle,
-    exportTitles: [groupTitle, t('inventory.groupCode'), t('period.units.month')],
+    exportTitles: [groupTitle, t('csv.groupCode'), t('period.units.month')],
     defaultSort: { columnId: LABEL_COLUMN_ID, isDescending: false },
     columns: buildMovementColumns(t),
     rows: rows.flatMap(({ code, name, months }) =>

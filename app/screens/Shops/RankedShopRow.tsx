@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeltaBadge } from '@/components/DeltaBadge';
+import { ListRow } from '@/components/ListRow';
 import { ShareBar } from '@/components/ShareBar';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { radius } from '@/config/layout';
 import { createThemedStyles } from '@/config/theme';
 import { useFormat } from '@/format/FormatContext';
-import { formatMeasure, MEASURES, type Measure } from '@/format/measures';
+import { formatMeasure, formatMeasureDelta, MEASURES, type Measure } from '@/format/measures';
 import { NO_VALUE } from '@/format/numbers';
 import type { RankedShop } from './ranking';
 
@@ -26,7 +26,6 @@ export function RankedShopRow({ entry, measure, hasPreviousValue, onPress }: Pro
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const Container = onPress ? Touchable : View;
 
   const notes = [
     sharePercent !== null && t('shops.share', { percent: format.formatPercent(sharePercent) }),
@@ -34,9 +33,17 @@ export function RankedShopRow({ entry, measure, hasPreviousValue, onPress }: Pro
     shop.is_archived ? t('shops.archived') : shop.has_reported === false && t('shops.notReported'),
     !shop.is_like_for_like && value !== null && t('shops.notLikeForLike'),
   ].filter(Boolean);
+  const valueText = formatMeasure(format, measure, value);
+  const description = [
+    rank !== null && t('shops.rank', { rank }),
+    shop.name,
+    `${t(`measures.${measure}`)} ${valueText}`,
+    ...notes,
+    `${t('common.change')} ${formatMeasureDelta(format, measure, delta)}`,
+  ].filter(Boolean);
 
   return (
-    <Container accessible style={styles.row} testID="ranked-shop" {...(onPress && { onPress })}>
+    <ListRow aria-label={description.join('; ')} style={styles.row} testID="ranked-shop" onPress={onPress}>
       <View style={[styles.rank, rank === 1 && styles.firstRank]}>
         <Text variant="caption" weight="bold" color={rank === 1 ? 'onPrimary' : 'text'}>
           {rank ?? NO_VALUE}
@@ -48,7 +55,7 @@ export function RankedShopRow({ entry, measure, hasPreviousValue, onPress }: Pro
             {shop.name}
           </Text>
           <Text weight="bold" style={styles.figure}>
-            {formatMeasure(format, measure, value)}
+            {valueText}
           </Text>
         </View>
         <ShareBar percent={measure === 'margin_percent' ? value : sharePercent} />
@@ -61,7 +68,7 @@ export function RankedShopRow({ entry, measure, hasPreviousValue, onPress }: Pro
           </View>
         </View>
       </View>
-    </Container>
+    </ListRow>
   );
 }
 

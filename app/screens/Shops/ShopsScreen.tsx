@@ -19,7 +19,7 @@ import { RankingControls } from './RankingControls';
 import { TotalTiles } from './TotalTiles';
 
 /** Each has a tab in Profitability, so a tapped shop opens on the same dates. */
-const PRESETS = ['today', 'yesterday', 'fixedWeek', 'month', 'year'] as const;
+const PRESETS = ['today', 'yesterday', 'week', 'month', 'year'] as const;
 const PROFITABILITY_TABS = {
   day: 'day',
   week: 'week',

@@ -5,7 +5,7 @@ import { MetricTile, TileGrid } from '@/components/MetricTile';
 import { useFormat } from '@/format/FormatContext';
 import { formatMeasure, MEASURES, type Measure } from '@/format/measures';
 import { NO_VALUE } from '@/format/numbers';
-import { getComparedCell } from './ranking';
+import { getComparedCell, type ShopFigures } from './ranking';
 
 interface Props {
   data: Schemas['ShopsResponse'];
@@ -19,7 +19,7 @@ export function TotalTiles({ data, measure, isSameHour }: Props): ReactElement {
   const format = useFormat();
   const { like_for_like: likeForLike, intraday_comparison } = data;
 
-  function describeTotal(total: Parameters<typeof getComparedCell>[0]) {
+  function describeTotal(total: ShopFigures) {
     const { value, previous, delta } = getComparedCell(total, measure, isSameHour);
     const caption =
       isSameHour && intraday_comparison

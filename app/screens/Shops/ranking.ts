@@ -1,8 +1,10 @@
 import type { DecimalValue, Schemas } from '@/api/types';
-import { getComparisonCell, type Measure } from '@/format/measures';
+import { getComparisonCell, type ComparedCell, type Measure } from '@/format/measures';
 
 type ShopRow = Schemas['ShopRow'];
-type Cell = ReturnType<typeof getComparisonCell>;
+
+/** A shop's or a total's figures. */
+export type ShopFigures = Schemas['Comparison'] & Pick<ShopRow, 'intraday_comparison'>;
 
 /** The measure that each ranking displays. */
 export const RANKING_MEASURES = {
@@ -16,20 +18,16 @@ export type Ranking = keyof typeof RANKING_MEASURES;
 
 export const RANKINGS = Object.keys(RANKING_MEASURES) as Ranking[];
 
-export interface RankedShop extends Cell {
+export interface RankedShop extends ComparedCell {
   shop: ShopRow;
   /** Equal figures share a rank. It is null for a shop without the ranked figure. */
   rank: number | null;
-  /** The shop's share of the total. It is null for margin %, which does not add up. */
+  /** Null for margin %, which does not add up, and for a negative total, which would reverse each share's sign. */
   sharePercent: DecimalValue;
 }
 
 /** With `isSameHour`, the change is that of the same-hour comparison, where there is one. */
-export function getComparedCell(
-  comparison: Schemas['Comparison'] & { intraday_comparison: Schemas['IntradayComparison'] | null },
-  measure: Measure,
-  isSameHour: boolean
-): Cell {
+export function getComparedCell(comparison: ShopFigures, measure: Measure, isSameHour: boolean): ComparedCell {
   const baseline = (isSameHour && comparison.intraday_comparison) || comparison;
   return { ...getComparisonCell(baseline, measure), value: comparison.current[measure] };
 }
@@ -44,11 +42,12 @@ export function rankShops(data: Schemas['ShopsResponse'], ranking: Ranking, isSa
   const measure = RANKING_MEASURES[ranking];
   const entries = data.rows.map((shop) => {
     if (isShopPending(data, shop)) return { shop, value: null, previous: null, delta: null, sharePercent: null };
-    const sharePercent = measure === 'margin_percent' ? null : shop[`${measure}_share_percent`];
+    const hasShare = measure !== 'margin_percent' && Number(data.totals.current[measure]) > 0;
+    const sharePercent = hasShare ? shop[`${measure}_share_percent`] : null;
     return { shop, ...getComparedCell(shop, measure, isSameHour), sharePercent };
   });
 
-  const getFigure = (entry: Cell) => (ranking === 'change' ? entry.delta : entry.value);
+  const getFigure = (entry: ComparedCell) => (ranking === 'change' ? entry.delta : entry.value);
   const sortedEntries = entries
     .filter((entry) => getFigure(entry) !== null)
     .sort((first, second) => Number(getFigure(second)) - Number(getFigure(first)));

@@ -28,7 +28,7 @@ export function StockScreen(): ReactElement {
     filters.group || filters.brand
       ? {
           message: t('stock.noMatchingStock'),
-          action: { label: t('stock.clearFilters'), onPress: () => setFilters({}) },
+          action: { label: t('filters.clearAll'), onPress: () => setFilters({}) },
         }
       : { message: t('stock.noStock'), action: emptyShopAction };
 

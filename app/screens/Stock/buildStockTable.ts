@@ -17,12 +17,12 @@ export function buildStockTable(
   t: TFunction,
   format: DateFormat
 ): TableModel {
-  const filterNames = [group?.name ?? t('stock.filters.group.all'), brand?.name ?? t('stock.filters.brand.all')];
+  const filterNames = [group?.name ?? t('filters.group.all'), brand?.name ?? t('filters.brand.all')];
   return {
     id: 'stock',
     title: t('screens.stock'),
     labelTitle: t('period.units.month'),
-    exportTitles: [t('period.units.month'), t('stock.filters.group.title'), t('stock.filters.brand.title')],
+    exportTitles: [t('period.units.month'), t('filters.group.title'), t('filters.brand.title')],
     defaultSort: LATEST_FIRST,
     columns: [
       ...buildMovementColumns(t),
