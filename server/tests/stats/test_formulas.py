@@ -48,4 +48,5 @@ def test_large_quotient_is_exact_in_another_thread():
 @given(st.lists(st.tuples(sums, st.integers(0, 31))))
 def test_sum_of_quotients_is_exact(quotients):
     expected = sum(Fraction(numerator) / denominator for numerator, denominator in quotients if denominator)
-    assert add_quotients(quotients) == expected
+    numerator, denominator = add_quotients(quotients)
+    assert Fraction(numerator) / denominator == expected

@@ -7,7 +7,7 @@ from typing import Generic
 
 from typing_extensions import TypedDict
 
-from tillsight.stats.periods import ONE_DAY, ComparedPeriods, Period, PeriodMode
+from tillsight.stats.periods import ONE_DAY, WEEKDAY_ALIGNED_YEAR, ComparedPeriods, Period, PeriodMode
 from tillsight.stats.rollups.reader import read_sums, read_totals
 from tillsight.stats.rollups.sources import SALES, SALES_BY_HOUR
 from tillsight.stats.rollups.sums import Key, Sums, add_sums
@@ -97,8 +97,9 @@ def split_periods(periods: ComparedPeriods, granularity: Granularity) -> list[Co
 
 def get_previous_start(periods: ComparedPeriods, day: dt.date) -> dt.date:
     """The counterpart of 29 February is an empty period before 1 March, so that the 28th is counted once."""
-    previous_day = day - periods.shift
-    return previous_day + ONE_DAY if previous_day + periods.shift < day else previous_day
+    if periods.is_weekday_aligned:
+        return day - WEEKDAY_ALIGNED_YEAR
+    return dt.date(day.year - 1, 3, 1) if (day.month, day.day) == (2, 29) else day.replace(year=day.year - 1)
 
 
 def divide_period(period: Period, later_starts: list[dt.date]) -> list[Period]:

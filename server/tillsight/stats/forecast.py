@@ -3,13 +3,12 @@
 import datetime as dt
 from dataclasses import replace
 from decimal import Decimal
-from fractions import Fraction
 from uuid import UUID
 
 from tillsight.schemas import Schema
 from tillsight.stats import run_rate
 from tillsight.stats.buckets import Granularity, read_buckets
-from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_ratio, convert_fraction
+from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_ratio, divide_truncated
 from tillsight.stats.periods import ONE_DAY, WEEKDAY_ALIGNED_YEAR, Period, add_comparison, get_whole_month
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums, read_totals
 from tillsight.stats.rollups.sources import SALES
@@ -172,8 +171,7 @@ def build_seasonal_estimate(
         return None
 
     completed_revenue = sum((day.revenue or ZERO for day in days if day.date < today), ZERO)
-    remainder = Fraction(previous_remainder) * Fraction(trend) / Fraction(previous_trend)
-    revenue = convert_fraction(Fraction(completed_revenue) + remainder)
+    revenue = divide_truncated(completed_revenue * previous_trend + previous_remainder * trend, previous_trend)
     return SeasonalEstimate(
         revenue=revenue,
         revenue_delta_percent=calculate_delta_percent(revenue, summary["previous_revenue"]),

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from decimal import Decimal, DefaultContext, getcontext
-from fractions import Fraction
+from math import lcm
 
 # The product of two sums can exceed the default 28 digits. New threads copy their precision from DefaultContext.
 DefaultContext.prec = getcontext().prec = 76
@@ -56,15 +56,9 @@ def calculate_average_delta_percent(
     return calculate_delta_percent(total * (sign * previous_count), previous_total * (sign * count))
 
 
-def add_quotients(quotients: Iterable[Quotient]) -> Fraction:
-    """Return the exact sum of `quotients`, leaving out those whose denominator is zero."""
-    # Fractions are slow, and shops mostly share their denominator, such as a number of days.
-    numerators: dict[int, Decimal] = {}
-    for numerator, denominator in quotients:
-        if denominator:
-            numerators[denominator] = numerators.get(denominator, ZERO) + numerator
-    return sum((Fraction(numerator) / denominator for denominator, numerator in numerators.items()), Fraction())
-
-
-def convert_fraction(value: Fraction) -> Decimal:
-    return divide_truncated(value.numerator, value.denominator)
+def add_quotients(quotients: Iterable[Quotient]) -> Quotient:
+    """Return the exact sum over a common denominator, leaving out the quotients whose denominator is zero."""
+    terms = [(numerator, denominator) for numerator, denominator in quotients if denominator]
+    common_denominator = lcm(*{denominator for _, denominator in terms})
+    numerators = (numerator * (common_denominator // denominator) for numerator, denominator in terms)
+    return sum(numerators, ZERO), common_denominator

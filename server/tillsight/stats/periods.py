@@ -51,9 +51,8 @@ class ComparedPeriods:
     previous: Period
 
     @property
-    def shift(self) -> timedelta | relativedelta:
-        is_weekday_aligned = self.current.start - self.previous.start == WEEKDAY_ALIGNED_YEAR
-        return WEEKDAY_ALIGNED_YEAR if is_weekday_aligned else CALENDAR_YEAR
+    def is_weekday_aligned(self) -> bool:
+        return self.current.start - self.previous.start == WEEKDAY_ALIGNED_YEAR
 
     def __iter__(self) -> Iterator[Period]:
         return iter((self.current, self.previous))

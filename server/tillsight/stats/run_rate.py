@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from typing_extensions import TypedDict
 
-from tillsight.stats.formulas import ZERO, add_quotients, calculate_delta_percent, calculate_percent, convert_fraction
+from tillsight.stats.formulas import ZERO, add_quotients, calculate_delta_percent, calculate_percent, divide_truncated
 from tillsight.stats.periods import CALENDAR_YEAR, ComparedPeriods, Period, get_whole_month
 from tillsight.stats.rollups.sums import Amounts, Key
 from tillsight.stats.schemas import DateRange
@@ -74,7 +74,7 @@ def project_revenue(run_rates: list[RunRate], end: date) -> Decimal:
         else (rate.month_to_date_revenue, 1)
         for rate in run_rates
     )
-    return convert_fraction(add_quotients(projections))
+    return divide_truncated(*add_quotients(projections))
 
 
 def get_open_days(run_rates: list[RunRate]) -> set[int]:

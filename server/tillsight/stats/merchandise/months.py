@@ -2,8 +2,6 @@
 
 from datetime import date
 
-from dateutil.relativedelta import relativedelta
-
 from tillsight.stats.periods import Period
 
 MONTH_COUNT = 12
@@ -11,8 +9,10 @@ MONTH_COUNT = 12
 
 def list_months(today: date) -> list[date]:
     """Return the first day of each month, the oldest first."""
-    return [today + relativedelta(months=-offset, day=1) for offset in reversed(range(MONTH_COUNT))]
+    current_index = today.year * 12 + today.month - 1
+    indexes = range(current_index - MONTH_COUNT + 1, current_index + 1)
+    return [date(index // 12, index % 12 + 1, 1) for index in indexes]
 
 
 def get_window(today: date) -> Period:
-    return Period(today + relativedelta(months=1 - MONTH_COUNT, day=1), today)
+    return Period(list_months(today)[0], today)

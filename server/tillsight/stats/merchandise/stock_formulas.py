@@ -4,10 +4,9 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from fractions import Fraction
 from typing import NamedTuple
 
-from tillsight.stats.formulas import ZERO, Quotient, add_quotients, convert_fraction
+from tillsight.stats.formulas import ZERO, Quotient, add_quotients, divide_truncated
 from tillsight.stats.merchandise.months import MONTH_COUNT
 from tillsight.stats.merchandise.schemas import StockMonthRow, StockTotals
 from tillsight.stats.periods import get_whole_month
@@ -81,9 +80,9 @@ def calculate_daily_sales(shop: ShopStock, months: Sequence[date]) -> Quotient:
     return sum((snapshot.sold_value for snapshot in shop.list_snapshots(months)), ZERO), day_count
 
 
-def divide_fractions(numerator: Fraction, denominator: Fraction) -> Decimal | None:
-    """Return None unless `denominator` is positive: a negative stock or sales rate gives no meaningful ratio."""
-    return convert_fraction(numerator / denominator) if denominator > 0 else None
+def divide_quotients(dividend: Quotient, divisor: Quotient) -> Decimal | None:
+    """Return None unless `divisor` is positive: a negative stock or sales rate gives no meaningful ratio."""
+    return divide_truncated(dividend[0] * divisor[1], dividend[1] * divisor[0]) if divisor[0] > 0 else None
 
 
 def build_totals(shops: Sequence[ShopStock], rows: Sequence[StockMonthRow], today: date) -> StockTotals:
@@ -100,9 +99,9 @@ def build_totals(shops: Sequence[ShopStock], rows: Sequence[StockMonthRow], toda
     return StockTotals(
         stock_value=stock_value,
         stock_qty=rows[-1]["stock_qty"] or ZERO,
-        average_stock_value=convert_fraction(average_stock),
-        turnover=divide_fractions(annual_sales, average_stock) if has_complete_month else None,
-        days_of_cover=divide_fractions(Fraction(stock_value), daily_sales),
+        average_stock_value=divide_truncated(*average_stock),
+        turnover=divide_quotients(annual_sales, average_stock) if has_complete_month else None,
+        days_of_cover=divide_quotients((stock_value, 1), daily_sales),
         purchased_value=sum((row["purchased_value"] or ZERO for row in rows), ZERO),
         sold_value=sum((row["sold_value"] or ZERO for row in rows), ZERO),
     )
