@@ -1,5 +1,6 @@
 """The production configuration, which `gunicorn` reads from its working directory."""
 
+import gc
 import os
 
 from tillsight.logs import configure_logging
@@ -8,6 +9,8 @@ from tillsight.sockets import MAX_SOCKET_COUNT
 HTTP_THREAD_COUNT = 32
 
 configure_logging()
+# With the default of 700 allocations, garbage collection takes a quarter of the largest response's time.
+gc.set_threshold(50_000)
 
 wsgi_app = "tillsight:create_app()"
 workers = int(os.environ.get("WEB_CONCURRENCY", "4"))

@@ -49,7 +49,8 @@ def load_database_config(environment: Mapping[str, str]) -> dict[str, Any]:
             "connect_args": {
                 "connect_timeout": 5,
                 # Starting parallel workers or the JIT compiler takes longer than the statistics queries themselves.
-                "options": "-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC",
+                # With the default work_mem, a bulk import's key check and the sums by shop and group spill to disk.
+                "options": "-c jit=off -c max_parallel_workers_per_gather=0 -c work_mem=64MB -c timezone=UTC",
             },
         },
     }
