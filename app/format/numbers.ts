@@ -4,11 +4,6 @@ import type { DecimalValue } from '@/api/types';
 export const NO_VALUE = '—';
 const MINUS = '−';
 const NO_BREAK_SPACE = '\u00A0';
-const COMPACT_UNITS = [
-  { size: 1e9, suffix: 'B' },
-  { size: 1e6, suffix: 'M' },
-  { size: 1e3, suffix: 'k' },
-];
 
 interface NumberOptions {
   decimals?: number;
@@ -37,6 +32,11 @@ export function roundDecimal(value: string | number, decimals: number): number {
 /** The sign and the compact form are built here, because Hermes on iOS has no `signDisplay` or compact notation. */
 export function createNumberFormat(locale: string, currency: string): NumberFormat {
   const intlFormats = new Map<string, Intl.NumberFormat>();
+  const compactUnits = [
+    { size: 1e9, suffix: locale === 'it' ? 'Mld' : 'B' },
+    { size: 1e6, suffix: 'M' },
+    { size: 1e3, suffix: 'k' },
+  ];
 
   function formatSigned(value: DecimalValue, options: Intl.NumberFormatOptions, isSigned = false): string {
     if (value === null) return NO_VALUE;
@@ -74,7 +74,7 @@ export function createNumberFormat(locale: string, currency: string): NumberForm
     formatDelta: (value) => formatWithUnit(value, '%', true),
     formatPoints: (value) => formatWithUnit(value, 'pt', true),
     formatCompact(value) {
-      const unit = COMPACT_UNITS.find(({ size }) => Math.abs(value) >= size);
+      const unit = compactUnits.find(({ size }) => Math.abs(value) >= size);
       return unit ? formatQuantity(value / unit.size) + unit.suffix : formatQuantity(value);
     },
   };

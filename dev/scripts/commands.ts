@@ -7,7 +7,7 @@ export type Environment = Record<string, string>;
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-export const VENV_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv');
+const VENV_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv');
 export const VENV_BIN_DIRECTORY = path.join(VENV_DIRECTORY, process.platform === 'win32' ? 'Scripts' : 'bin');
 
 /** Returns the variables under which a command finds the Python tools, the npm tools and the project's modules. */
