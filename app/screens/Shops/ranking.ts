@@ -42,8 +42,7 @@ export function rankShops(data: Schemas['ShopsResponse'], ranking: Ranking, isSa
   const measure = RANKING_MEASURES[ranking];
   const entries = data.rows.map((shop) => {
     if (isShopPending(data, shop)) return { shop, value: null, previous: null, delta: null, sharePercent: null };
-    const hasShare = measure !== 'margin_percent' && Number(data.totals.current[measure]) > 0;
-    const sharePercent = hasShare ? shop[`${measure}_share_percent`] : null;
+    const sharePercent = measure === 'margin_percent' ? null : shop[`${measure}_share_percent`];
     return { shop, ...getComparedCell(shop, measure, isSameHour), sharePercent };
   });
 

@@ -125,3 +125,21 @@ def test_seasonal_estimate_projects_no_archived_shop(company, shop, get_figures)
     store_history(shop, 420)
     store_sales(create_shop(company, "OLD", archived_on=date(2026, 1, 1)), build_sale(LAST_YEAR, 9000))
     assert get_figures(PATH)["seasonal_estimate"]["revenue"] == 30 * 120
+
+
+def store_daily_sales(shop, day_count):
+    """Store 100 a day, with every day of this month open."""
+    store_open_days(shop, range(1, 31))
+    store_sales(shop, *(build_sale(TODAY - timedelta(days=age), 100) for age in range(day_count + 1)))
+
+
+def test_young_shop_adds_its_run_rate_to_seasonal_estimate(company, shop, get_figures):
+    store_daily_sales(shop, 430)
+    store_daily_sales(create_shop(company, "NEW"), 370)
+    assert get_fields(get_figures(PATH)["seasonal_estimate"], "revenue", "trend_percent") == (2 * 30 * 100, 0)
+
+
+def test_shop_archived_today_adds_no_days_to_seasonal_estimate(company, shop, get_figures):
+    store_daily_sales(shop, 430)
+    store_daily_sales(create_shop(company, "OLD", archived_on=TODAY), 430)
+    assert get_figures(PATH)["seasonal_estimate"]["revenue"] == 30 * 100 + 19 * 100

@@ -43,3 +43,9 @@ def test_archived_shop_is_listed_only_where_it_has_history(company, shop, get_fi
     store_sales(create_shop(company, "OLD", archived_on=date(2025, 12, 1)), build_sale(LAST_YEAR, 40))
     create_shop(company, "OLDER", archived_on=date(2020, 1, 1))
     assert get_column(get_figures(PATH, mode="week")["rows"], "code") == ["A", "OLD"]
+
+
+def test_shop_has_no_share_of_a_negative_total(shop, second_shop, get_figures):
+    store_sales(shop, build_sale(TODAY, 25, 10))
+    store_sales(second_shop, build_sale(TODAY, 75, 170))
+    assert get_column(get_figures(PATH)["rows"], "margin_share_percent") == [None, None]

@@ -21,10 +21,9 @@ from tillsight.stats.shop_status import build_coverage, load_statuses
 TREND_DURATION = dt.timedelta(days=56)
 REQUIRED_HISTORY = WEEKDAY_ALIGNED_YEAR + TREND_DURATION
 
-SELECT_SHOP_WITH_SALES_BY_DATE = """
+SELECT_SHOPS_WITH_SALES_BY_DATE = """
     SELECT pos_id FROM unnest(CAST(:pos_ids AS uuid[])) AS shop (pos_id)
     WHERE (SELECT min(date) FROM sale_docs WHERE company_id = :company_id AND pos_id = shop.pos_id) <= :date
-    LIMIT 1
 """
 
 
@@ -88,7 +87,7 @@ def build_forecast(scope: StatsScope) -> ForecastResponse:
         **get_period_response_fields(scope, months),
         forecast=summary,
         pace=build_pace(summary) if summary else None,
-        seasonal_estimate=build_seasonal_estimate(scope, summary, days) if summary else None,
+        seasonal_estimate=build_seasonal_estimate(scope, summary, run_rates) if summary else None,
         coverage=build_coverage(scope, statuses),
         days=days,
         shops=[
@@ -152,26 +151,32 @@ def build_pace(summary: ForecastSummary) -> ForecastPace:
 
 
 def build_seasonal_estimate(
-    scope: StatsScope, summary: ForecastSummary, days: list[ForecastDay]
+    scope: StatsScope, summary: ForecastSummary, run_rates: list[RunRate]
 ) -> SeasonalEstimate | None:
-    """Revenue through yesterday, plus last year's remaining days scaled by the trend. Archived shops add no days."""
+    """Revenue through yesterday, plus last year's remaining days scaled by the trend.
+
+    A shop that is too young to have a trend, or that is closed from tomorrow, adds its run rate instead.
+    """
     today = scope.today
-    active_shops = [shop for shop in scope.shops if not shop.is_archived(today)]
-    active_scope = scope if active_shops == scope.shops else replace(scope, shops=active_shops, is_whole_company=False)
-    if not active_scope.fetch_rows(SELECT_SHOP_WITH_SALES_BY_DATE, date=today - REQUIRED_HISTORY):
+    month = get_whole_month(today)
+    pos_ids = {row.pos_id for row in scope.fetch_rows(SELECT_SHOPS_WITH_SALES_BY_DATE, date=today - REQUIRED_HISTORY)}
+    shops = [shop for shop in scope.shops if shop.id in pos_ids and not shop.is_archived(today + ONE_DAY)]
+    if not shops:
         return None
 
     trend_periods = add_comparison(Period(today - TREND_DURATION, today - ONE_DAY), by_calendar=False)
-    remaining_periods = add_comparison(Period(today, get_whole_month(today).end), by_calendar=False)
-    trend, previous_trend, previous_remainder = (
-        amounts.revenue
-        for amounts in read_totals(SALES, Amounts, active_scope, [*trend_periods, remaining_periods.previous])
+    remaining_periods = add_comparison(Period(today, month.end), by_calendar=False)
+    periods = [*trend_periods, remaining_periods.previous, Period(month.start, today), Period(today, today)]
+    seasonal_scope = scope if shops == scope.shops else replace(scope, shops=shops, is_whole_company=False)
+    trend, previous_trend, previous_remainder, month_to_date_revenue, today_revenue = (
+        amounts.revenue for amounts in read_totals(SALES, Amounts, seasonal_scope, periods)
     )
     if previous_trend <= 0:
         return None
 
-    completed_revenue = sum((day.revenue or ZERO for day in days if day.date < today), ZERO)
-    revenue = divide_truncated(completed_revenue * previous_trend + previous_remainder * trend, previous_trend)
+    other_revenue = run_rate.project_revenue([rate for rate in run_rates if rate.status.shop not in shops], month.end)
+    unscaled_revenue = month_to_date_revenue - today_revenue + other_revenue
+    revenue = divide_truncated(unscaled_revenue * previous_trend + previous_remainder * trend, previous_trend)
     return SeasonalEstimate(
         revenue=revenue,
         revenue_delta_percent=calculate_delta_percent(revenue, summary["previous_revenue"]),

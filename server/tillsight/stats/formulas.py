@@ -33,6 +33,11 @@ def calculate_percent(part: Number, whole: Number) -> Decimal | None:
     return divide_truncated(part, whole, PERCENT_SCALE) if whole else None
 
 
+def calculate_share(part: Decimal, total: Decimal) -> Decimal | None:
+    """Return None unless `total` is positive: a share of a loss would have the wrong sign."""
+    return calculate_percent(part, total) if total > 0 else None
+
+
 def calculate_delta_percent(current: Number, previous: Number) -> Decimal | None:
     if not previous:
         return None
@@ -50,10 +55,15 @@ def calculate_average_delta_percent(
     total: Decimal, count: int, previous_total: Decimal, previous_count: int
 ) -> Decimal | None:
     """Compare two averages over their common denominator, so that only the result is truncated."""
-    if not count or not previous_count:
+    if count <= 0 or previous_count <= 0:
         return None
-    sign = 1 if count * previous_count > 0 else -1
-    return calculate_delta_percent(total * (sign * previous_count), previous_total * (sign * count))
+    return calculate_delta_percent(total * previous_count, previous_total * count)
+
+
+def sum_reported(values: Iterable[Decimal | None]) -> Decimal | None:
+    """Return None when no value was reported: missing is not zero."""
+    reported_values = [value for value in values if value is not None]
+    return sum(reported_values, ZERO) if reported_values else None
 
 
 def add_quotients(quotients: Iterable[Quotient]) -> Quotient:

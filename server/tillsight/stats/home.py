@@ -8,7 +8,7 @@ from tillsight.schemas import Schema
 from tillsight.stats import run_rate
 from tillsight.stats.buckets import Granularity, read_buckets
 from tillsight.stats.comparison import build_comparison
-from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_percent
+from tillsight.stats.formulas import ZERO, calculate_delta_percent, calculate_share
 from tillsight.stats.intraday import build_intraday_comparison, find_cutoff, read_intraday_shop_amounts
 from tillsight.stats.merchandise.attention import AttentionItem, list_attention_items
 from tillsight.stats.periods import ONE_DAY, ComparedPeriods, Period, add_comparison, get_whole_month
@@ -139,7 +139,7 @@ def build_top_shops(
             name=scope.shops[index].name,
             has_reported=statuses[index].has_reported,
             revenue=revenues[index],
-            share_percent=calculate_percent(revenues[index], total_revenue),
+            share_percent=calculate_share(revenues[index], total_revenue),
             intraday_revenue_delta_percent=calculate_delta_percent(
                 *(side.get((index,), Amounts()).revenue for side in intraday_amounts)
             ),

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from tillsight.schemas import Schema
 from tillsight.stats.buckets import BucketDates, Granularity, add_buckets, choose_granularity, read_buckets
-from tillsight.stats.formulas import calculate_delta_percent, calculate_percent
+from tillsight.stats.formulas import calculate_delta_percent, calculate_share
 from tillsight.stats.intraday import build_intraday_comparison, find_cutoff, read_intraday_totals
 from tillsight.stats.rollups.sums import Amounts, DocumentSums
 from tillsight.stats.schemas import (
@@ -117,10 +117,10 @@ def build_figures(
     return SalesFigures(
         document_count=current.document_count,
         revenue=current.revenue,
-        share_percent=calculate_percent(current.revenue, current_revenue),
+        share_percent=calculate_share(current.revenue, current_revenue),
         previous_document_count=previous.document_count,
         previous_revenue=previous.revenue,
-        previous_share_percent=calculate_percent(previous.revenue, previous_revenue),
+        previous_share_percent=calculate_share(previous.revenue, previous_revenue),
         document_count_delta_percent=calculate_delta_percent(current.document_count, previous.document_count),
         revenue_delta_percent=calculate_delta_percent(current.revenue, previous.revenue),
         intraday_revenue_delta_percent=intraday_delta,

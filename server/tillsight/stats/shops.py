@@ -5,7 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from tillsight.stats.comparison import build_comparison
-from tillsight.stats.formulas import calculate_percent
+from tillsight.stats.formulas import calculate_share
 from tillsight.stats.intraday import build_intraday_comparison, find_cutoff, read_intraday_shop_amounts
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
 from tillsight.stats.rollups.sources import SALES
@@ -81,8 +81,8 @@ def build_shops(scope: StatsScope, query: DatesQuery) -> ShopsResponse:
                 is_archived=shop.archived_on is not None,
                 is_like_for_like=key in like_for_like_keys,
                 has_reported=statuses[index].has_reported if statuses else None,
-                revenue_share_percent=calculate_percent(current.revenue, total.revenue),
-                margin_share_percent=calculate_percent(current.revenue - current.cost, totals["current"]["margin"]),
+                revenue_share_percent=calculate_share(current.revenue, total.revenue),
+                margin_share_percent=calculate_share(current.revenue - current.cost, totals["current"]["margin"]),
                 intraday_comparison=compare_intraday([key]),
             )
         )

@@ -57,3 +57,8 @@ def test_an_operator_who_sold_only_last_year_is_listed(get_stats, shop):
     add_guarantee(shop, 20, date=LAST_YEAR)
     (row,) = get_stats("guarantees", mode="month")["rows"]
     assert get_number(row, "value_delta_percent") == -100
+
+
+def test_more_cancellations_than_sales_have_no_average(get_stats, shop):
+    add_guarantee(shop, -30)
+    assert get_stats("guarantees")["totals"]["current"]["average_value"] is None

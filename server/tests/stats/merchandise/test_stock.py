@@ -137,3 +137,14 @@ def test_options_show_the_most_recent_name_that_was_sent(get_stats, shop):
     add_stock(shop, FEBRUARY, 1, group_name="New")
     add_stock(shop, MARCH, 1)
     assert get_stats("stock")["group_options"] == [{"code": "G", "name": "New"}]
+
+
+def test_an_archived_shop_counts_in_average_stock_for_its_open_months_only(get_stats, company):
+    add_stock(create_shop(company, "C", archived_on=date(2025, 12, 31)), date(2025, 12, 1), 900, avg_stock_value=900)
+    assert get_number(get_stats("stock")["totals"], "average_stock_value") == 75
+
+
+def test_totals_are_missing_when_none_of_the_twelve_months_was_reported(get_stats, shop):
+    add_stock(shop, date(2025, 10, 1), 100)
+    totals = get_stats("stock")["totals"]
+    assert get_numbers(totals, "average_stock_value", "purchased_value", "sold_value") == (None, None, None)

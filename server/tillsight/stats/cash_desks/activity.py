@@ -19,8 +19,8 @@ from tillsight.stats.formulas import (
     ZERO,
     calculate_average_delta_percent,
     calculate_delta_percent,
-    calculate_percent,
     calculate_ratio,
+    calculate_share,
 )
 from tillsight.stats.intraday import find_cutoff, read_intraday_totals
 from tillsight.stats.rollups.reader import SHOP_INDEX, read_sums
@@ -94,7 +94,7 @@ def iterate_rows(
     for key in sorted(current.keys() | previous.keys(), key=get_sort_key):
         shop = scope.shops[key[0]]
         comparison = build_desk_comparison(current.get(key, NO_SUMS), previous.get(key, NO_SUMS))
-        share_percent = calculate_percent(comparison["total_revenue"], totals["total_revenue"])
+        share_percent = calculate_share(comparison["total_revenue"], totals["total_revenue"])
         yield key, {**comparison, "pos_id": shop.id, "pos_name": shop.name, "share_percent": share_percent}
 
 

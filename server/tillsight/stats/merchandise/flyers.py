@@ -6,7 +6,7 @@ from typing import Any
 
 from tillsight.errors import ApiError
 from tillsight.stats.comparison import build_comparison, build_metrics
-from tillsight.stats.formulas import calculate_delta_percent, calculate_percent
+from tillsight.stats.formulas import calculate_delta_percent, calculate_share
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.names import build_options, load_names
 from tillsight.stats.merchandise.schemas import (
@@ -67,12 +67,12 @@ def build_flyer_metrics(sums: FlyerSums) -> FlyerMetrics:
 
 
 def build_flyer_row(flyer: FlyerSummary, sums: FlyerSums, total: FlyerSums) -> FlyerRow:
-    share_percent = calculate_percent(sums.revenue, total.revenue)
+    share_percent = calculate_share(sums.revenue, total.revenue)
     return FlyerRow(**flyer, **build_flyer_metrics(sums), revenue_share_percent=share_percent)
 
 
 def build_group_row(code: str, name: str, sums: FlyerSums, total: FlyerSums) -> FlyerGroupRow:
-    share_percent = calculate_percent(sums.revenue, total.revenue)
+    share_percent = calculate_share(sums.revenue, total.revenue)
     return FlyerGroupRow(**build_flyer_metrics(sums), code=code, name=name, revenue_share_percent=share_percent)
 
 

@@ -5,8 +5,8 @@ from decimal import Decimal
 from tillsight.stats.formulas import (
     calculate_average_delta_percent,
     calculate_delta_percent,
-    calculate_percent,
     calculate_ratio,
+    calculate_share,
 )
 from tillsight.stats.merchandise.names import load_operator_names
 from tillsight.stats.merchandise.schemas import GuaranteeComparison, GuaranteeMetrics, GuaranteeRow, GuaranteesResponse
@@ -24,7 +24,7 @@ def build_guarantee_metrics(sums: GuaranteeSums) -> GuaranteeMetrics:
     return {
         "count": sums.net_count,
         "value": sums.value,
-        "average_value": calculate_ratio(sums.value, sums.net_count),
+        "average_value": calculate_ratio(sums.value, sums.net_count) if sums.net_count > 0 else None,
         "cancellation_count": sums.cancellation_count,
     }
 
@@ -60,7 +60,7 @@ def build_guarantees(scope: StatsScope, periods: ComparedPeriods) -> GuaranteesR
             pos_name=shop.name,
             operator_code=operator_code,
             operator_name=operator_name,
-            value_share_percent=calculate_percent(sums.value, total.value),
+            value_share_percent=calculate_share(sums.value, total.value),
         )
         rows.append(row)
     return GuaranteesResponse.model_construct(

@@ -6,7 +6,7 @@ from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
 
-from tillsight.stats.formulas import ZERO, calculate_percent
+from tillsight.stats.formulas import ZERO, calculate_percent, sum_reported
 from tillsight.stats.merchandise.models import Dimension
 from tillsight.stats.merchandise.months import get_window, list_months
 from tillsight.stats.merchandise.names import build_name_sql
@@ -85,8 +85,8 @@ def build_figures(quantities: Quantities, movements: Movements) -> InventoryFigu
         "shortage_percent": calculate_percent(shortage_qty, abs(book_qty)),
         "surplus_qty": surplus_qty,
         "surplus_percent": calculate_percent(surplus_qty, abs(book_qty)),
-        "purchased_value": sum([movement["purchased_value"] or ZERO for movement in movements.values()], ZERO),
-        "sold_value": sum([movement["sold_value"] or ZERO for movement in movements.values()], ZERO),
+        "purchased_value": sum_reported(movement["purchased_value"] for movement in movements.values()),
+        "sold_value": sum_reported(movement["sold_value"] for movement in movements.values()),
     }
 
 

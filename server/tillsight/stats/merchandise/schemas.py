@@ -88,11 +88,11 @@ class StockQuery(ShopQuery):
 class StockTotals(Schema):
     stock_value: Decimal
     stock_qty: Decimal
-    average_stock_value: Decimal
+    average_stock_value: Decimal | None
     turnover: Decimal | None
     days_of_cover: Decimal | None
-    purchased_value: Decimal
-    sold_value: Decimal
+    purchased_value: Decimal | None
+    sold_value: Decimal | None
 
 
 class MonthlyMovement(TypedDict):
@@ -134,8 +134,8 @@ class InventoryFigures(TypedDict):
     shortage_percent: Decimal | None
     surplus_qty: Decimal
     surplus_percent: Decimal | None
-    purchased_value: Decimal
-    sold_value: Decimal
+    purchased_value: Decimal | None
+    sold_value: Decimal | None
 
 
 class InventoryRow(InventoryFigures):

@@ -85,7 +85,7 @@ def build_stock(scope: StatsScope, group: str | None, brand: str | None) -> Stoc
     return StockResponse(
         **get_response_fields(scope),
         period=DateRange.from_period(window),
-        has_data=has_monthly_figures or totals.average_stock_value != 0,
+        has_data=has_monthly_figures or bool(totals.average_stock_value),
         totals=totals,
         months=rows,
         group_options=load_options(scope, Dimension.group, shown_months),

@@ -6,7 +6,7 @@ from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
 
-from tillsight.stats.formulas import ZERO, Quotient, add_quotients, divide_truncated
+from tillsight.stats.formulas import ZERO, Quotient, add_quotients, divide_truncated, sum_reported
 from tillsight.stats.merchandise.months import MONTH_COUNT
 from tillsight.stats.merchandise.schemas import StockMonthRow, StockTotals
 from tillsight.stats.periods import get_whole_month
@@ -42,10 +42,6 @@ class ShopStock:
         return [self.snapshots[month] for month in months if month in self.snapshots]
 
 
-def sum_reported(values: Sequence[Decimal]) -> Decimal | None:
-    return sum(values, ZERO) if values else None
-
-
 def build_month_row(shops: Sequence[ShopStock], month: date, today: date) -> StockMonthRow:
     stock_date = min(get_whole_month(month).end, today)
     open_shops = [shop for shop in shops if not shop.is_closed_on(stock_date)]
@@ -65,14 +61,19 @@ def build_month_row(shops: Sequence[ShopStock], month: date, today: date) -> Sto
     )
 
 
+def calculate_monthly_mean(shop: ShopStock, values: Sequence[Decimal], months: Sequence[date]) -> Quotient:
+    """The mean of the reported `values` stands for each open month, and a month after archiving counts as zero."""
+    open_month_count = sum(not shop.is_closed_on(month) for month in months)
+    return sum(values, ZERO) * open_month_count, len(values) * len(months)
+
+
 def calculate_average_stock(shop: ShopStock, months: Sequence[date]) -> Quotient:
-    values = [snapshot.avg_stock_value for snapshot in shop.list_snapshots(months)]
-    return sum(values, ZERO), len(values)
+    return calculate_monthly_mean(shop, [snapshot.avg_stock_value for snapshot in shop.list_snapshots(months)], months)
 
 
 def calculate_annual_sales(shop: ShopStock, months: Sequence[date]) -> Quotient:
-    values = [snapshot.sold_value for snapshot in shop.list_snapshots(months)]
-    return sum(values, ZERO) * MONTH_COUNT, len(values)
+    values = [snapshot.sold_value * MONTH_COUNT for snapshot in shop.list_snapshots(months)]
+    return calculate_monthly_mean(shop, values, months)
 
 
 def calculate_daily_sales(shop: ShopStock, months: Sequence[date]) -> Quotient:
@@ -90,6 +91,7 @@ def build_totals(shops: Sequence[ShopStock], rows: Sequence[StockMonthRow], toda
     complete_months = months[:-1]
     recent_months = complete_months[-COVER_MONTH_COUNT:]
     open_shops = [shop for shop in shops if not shop.is_closed_on(today)]
+    has_reported_month = any(shop.list_snapshots(months) for shop in shops)
     has_complete_month = any(shop.list_snapshots(complete_months) for shop in shops)
 
     stock_value = rows[-1]["stock_value"] or ZERO
@@ -99,9 +101,9 @@ def build_totals(shops: Sequence[ShopStock], rows: Sequence[StockMonthRow], toda
     return StockTotals(
         stock_value=stock_value,
         stock_qty=rows[-1]["stock_qty"] or ZERO,
-        average_stock_value=divide_truncated(*average_stock),
+        average_stock_value=divide_truncated(*average_stock) if has_reported_month else None,
         turnover=divide_quotients(annual_sales, average_stock) if has_complete_month else None,
         days_of_cover=divide_quotients((stock_value, 1), daily_sales),
-        purchased_value=sum((row["purchased_value"] or ZERO for row in rows), ZERO),
-        sold_value=sum((row["sold_value"] or ZERO for row in rows), ZERO),
+        purchased_value=sum_reported(row["purchased_value"] for row in rows),
+        sold_value=sum_reported(row["sold_value"] for row in rows),
     )
