@@ -33,7 +33,7 @@ test('acceptance check 9: CSV export', async ({ page, company, signIn }) => {
       'Operator;Operator code;Shop;Sold;Sold last year;Sold change %;Value;Value last year;Value change %;' +
         'Average;Average last year;Average change %;Cancelled;Rank',
       'Niccolò;1;Shop A;2;1;100;30,5;20;52,5;15,25;20;-23,75;0;1',
-      "'=1+1;2;Shop A;-1;0;;-12,5;0;;12,5;;;1;2",
+      "'=1+1;2;Shop A;-1;0;;-12,5;0;;;;;1;2",
     ])
   );
 });
