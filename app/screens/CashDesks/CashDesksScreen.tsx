@@ -4,13 +4,13 @@ import type { Schemas } from '@/api/types';
 import { useStatistic } from '@/api/useStatistic';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import { SectionHeader } from '@/components/SectionHeader';
-import { buildEmptyPeriodAction } from '@/components/stat/emptyStates';
 import { StatScreen } from '@/components/stat/StatScreen';
+import { useEmptyPeriodAction } from '@/components/stat/useEmptyPeriodAction';
 import { useTable } from '@/components/table/useTable';
 import { useFormat } from '@/format/FormatContext';
 import type { PeriodSelection } from '@/format/periods';
 import { SCREEN_ICONS } from '@/navigation/icons';
-import { useSelectedShop, useToday } from '@/store/hooks';
+import { useSelectedShop } from '@/store/hooks';
 import { buildDeskTable, buildOperatorTable } from './buildDeskTables';
 import { DeskSheet } from './DeskSheet';
 import { DeskSummary } from './DeskSummary';
@@ -22,7 +22,6 @@ import { TimeSlotSection } from './TimeSlotSection';
 export function CashDesksScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const isGroupedByShop = useSelectedShop() === undefined;
   const [selection, setSelection] = useState<PeriodSelection>({ mode: 'day' });
   const [measure, setMeasure] = useState<SlotMeasure>('receipt_count');
@@ -44,7 +43,7 @@ export function CashDesksScreen(): ReactElement {
   const emptyState = {
     icon: SCREEN_ICONS.cashDesks,
     message: t('cashDesks.empty'),
-    action: buildEmptyPeriodAction(t, selection, setSelection, today),
+    action: useEmptyPeriodAction(selection, setSelection),
   };
   // A chart keeps its selected item, which means nothing in another period.
   const chartKey = JSON.stringify(selection);

@@ -7,14 +7,13 @@ import { FilterPill, type FilterOption } from '@/components/FilterPill';
 import { Notice } from '@/components/Notice';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import { ComparisonTiles } from '@/components/stat/ComparisonTiles';
-import { buildEmptyPeriodAction } from '@/components/stat/emptyStates';
 import { StatScreen } from '@/components/stat/StatScreen';
+import { useEmptyPeriodAction } from '@/components/stat/useEmptyPeriodAction';
 import { useTable } from '@/components/table/useTable';
 import { useFormat } from '@/format/FormatContext';
 import type { PeriodSelection } from '@/format/periods';
 import { SCREEN_ICONS } from '@/navigation/icons';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useToday } from '@/store/hooks';
 import type { FlyerMeasure } from './flyerMeasures';
 import { FlyerRanking } from './FlyerRanking';
 import { buildFlyerTable } from './flyerTables';
@@ -22,7 +21,6 @@ import { buildFlyerTable } from './flyerTables';
 export function FlyersScreen({ navigation }: RootScreenProps<'Flyers'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const [selection, setSelection] = useState<PeriodSelection>({ mode: 'month' });
   const [group, setGroup] = useState<FilterOption>();
   const [measure, setMeasure] = useState<FlyerMeasure>('margin');
@@ -43,7 +41,7 @@ export function FlyersScreen({ navigation }: RootScreenProps<'Flyers'>): ReactEl
   const emptyState = {
     icon: SCREEN_ICONS.flyers,
     message: t('flyers.noFlyers'),
-    action: buildEmptyPeriodAction(t, selection, setSelection, today),
+    action: useEmptyPeriodAction(selection, setSelection),
   };
 
   return (

@@ -2,12 +2,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStatistic } from '@/api/useStatistic';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
-import { buildEmptyPeriodAction } from '@/components/stat/emptyStates';
 import { StatScreen } from '@/components/stat/StatScreen';
+import { useEmptyPeriodAction } from '@/components/stat/useEmptyPeriodAction';
 import { useTable } from '@/components/table/useTable';
 import type { PeriodSelection } from '@/format/periods';
 import { SCREEN_ICONS } from '@/navigation/icons';
-import { useToday } from '@/store/hooks';
 import { buildOperatorTable } from './buildOperatorTable';
 import type { GuaranteeMeasure } from './guaranteeMeasures';
 import { GuaranteeTiles } from './GuaranteeTiles';
@@ -15,7 +14,6 @@ import { OperatorRanking } from './OperatorRanking';
 
 export function GuaranteesScreen(): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const [selection, setSelection] = useState<PeriodSelection>({ mode: 'month' });
   const [measure, setMeasure] = useState<GuaranteeMeasure>('value');
   const query = useStatistic('/stats/guarantees', selection);
@@ -26,7 +24,7 @@ export function GuaranteesScreen(): ReactElement {
   const emptyState = {
     icon: SCREEN_ICONS.guarantees,
     message: t('guarantees.noGuarantees'),
-    action: buildEmptyPeriodAction(t, selection, setSelection, today),
+    action: useEmptyPeriodAction(selection, setSelection),
   };
 
   return (

@@ -3,13 +3,12 @@ import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStatistic } from '@/api/useStatistic';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
-import { buildEmptyPeriodAction } from '@/components/stat/emptyStates';
 import { StatScreen } from '@/components/stat/StatScreen';
+import { useEmptyPeriodAction } from '@/components/stat/useEmptyPeriodAction';
 import { useTable } from '@/components/table/useTable';
 import type { PeriodSelection } from '@/format/periods';
 import { SCREEN_ICONS } from '@/navigation/icons';
 import type { MainTabParams } from '@/navigation/routes';
-import { useToday } from '@/store/hooks';
 import { buildLevelsTable } from './buildLevelsTable';
 import { IncompleteDayNotice } from './IncompleteDayNotice';
 import { LevelPicker } from './LevelPicker';
@@ -20,7 +19,6 @@ const PRESETS = ['rollingWeek', 'fixedWeek', 'month', 'year'] as const;
 
 export function LevelsScreen({ route }: BottomTabScreenProps<MainTabParams, 'Levels'>): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const [{ period, levels, requestedRowKey }, setView] = useLevelsView(route.params);
   const query = useStatistic('/stats/levels', { ...period, ...levels });
   const { data } = query;
@@ -48,7 +46,7 @@ export function LevelsScreen({ route }: BottomTabScreenProps<MainTabParams, 'Lev
   const emptyState = {
     icon: SCREEN_ICONS.levels,
     message: t('states.noSales'),
-    action: buildEmptyPeriodAction(t, period, changePeriod, today),
+    action: useEmptyPeriodAction(period, changePeriod),
   };
 
   return (

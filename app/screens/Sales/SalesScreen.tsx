@@ -4,14 +4,13 @@ import type { Schemas } from '@/api/types';
 import { useStatistic } from '@/api/useStatistic';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import { CoverageNotice } from '@/components/stat/CoverageNotice';
-import { buildEmptyPeriodAction } from '@/components/stat/emptyStates';
 import { IntradayNotice } from '@/components/stat/IntradayNotice';
 import { StatScreen } from '@/components/stat/StatScreen';
+import { useEmptyPeriodAction } from '@/components/stat/useEmptyPeriodAction';
 import { useTable } from '@/components/table/useTable';
 import { useFormat } from '@/format/FormatContext';
 import type { PeriodSelection } from '@/format/periods';
 import { SCREEN_ICONS } from '@/navigation/icons';
-import { useToday } from '@/store/hooks';
 import { buildSalesBucketTable, buildSplitTable } from './buildSalesTables';
 import { SalesChart } from './SalesChart';
 import { SplitCard } from './SplitCard';
@@ -25,7 +24,6 @@ function hasNoDocuments({ rows }: Schemas['SalesResponse']): boolean {
 export function SalesScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const [selection, setSelection] = useState<PeriodSelection>({ mode: 'month' });
   const query = useStatistic('/stats/sales', selection);
   const { data } = query;
@@ -35,7 +33,7 @@ export function SalesScreen(): ReactElement {
   const emptyState = {
     icon: SCREEN_ICONS.sales,
     message: t('states.noSales'),
-    action: buildEmptyPeriodAction(t, selection, setSelection, today),
+    action: useEmptyPeriodAction(selection, setSelection),
   };
 
   return (

@@ -4,8 +4,9 @@ import { useStatistic } from '@/api/useStatistic';
 import { ListCard } from '@/components/ListCard';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import { CoverageNotice } from '@/components/stat/CoverageNotice';
-import { buildEmptyPeriodAction, hasNoSales } from '@/components/stat/emptyStates';
+import { hasNoSales } from '@/components/stat/emptyStates';
 import { StatScreen } from '@/components/stat/StatScreen';
+import { useEmptyPeriodAction } from '@/components/stat/useEmptyPeriodAction';
 import { useFormat } from '@/format/FormatContext';
 import { selectPreset, type PeriodSelection } from '@/format/periods';
 import { SCREEN_ICONS } from '@/navigation/icons';
@@ -57,7 +58,7 @@ export function ShopsScreen({ route, navigation }: RootScreenProps<'Shops'>): Re
   const emptyState = {
     icon: SCREEN_ICONS.shops,
     message: t('states.noSales'),
-    action: buildEmptyPeriodAction(t, period, setPeriod, today),
+    action: useEmptyPeriodAction(period, setPeriod),
   };
 
   return (
