@@ -31,7 +31,7 @@ export function DeskSummary({ data }: { data: Schemas['CashDesksResponse'] }): R
 
   return (
     <>
-      <CoverageNotice coverage={data.coverage} />
+      <CoverageNotice data={data} />
       {intraday && (
         <IntradayNotice
           measure={t('cashDesks.figures.total_revenue')}

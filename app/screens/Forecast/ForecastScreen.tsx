@@ -48,7 +48,7 @@ export function ForecastScreen(): ReactElement {
     >
       {data?.forecast && data.pace && (
         <>
-          {data.business_date === today && <CoverageNotice coverage={data.coverage} />}
+          <CoverageNotice data={data} />
           <ProjectionCard forecast={data.forecast} days={data.days} />
           <PaceTiles
             forecast={data.forecast}

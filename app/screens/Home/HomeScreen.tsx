@@ -56,7 +56,7 @@ export function HomeScreen(): ReactElement {
     >
       {data && (
         <>
-          {isCurrent && <CoverageNotice coverage={data.coverage} />}
+          <CoverageNotice data={data} />
           <TodayCard data={data} onPress={() => openProfitability(data.today.date)} />
           <YesterdayCard
             title={isCurrent ? t('home.yesterday') : capitalize(formatDate(data.yesterday.date, 'weekdayDayMonth'))}

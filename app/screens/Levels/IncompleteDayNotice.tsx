@@ -20,7 +20,7 @@ export function IncompleteDayNotice({ data }: { data: Schemas['LevelsResponse'] 
   }
   return (
     <>
-      <CoverageNotice coverage={data.coverage} />
+      <CoverageNotice data={data} />
       <Notice icon="clock-outline" message={t('levels.todayIncomplete')} />
     </>
   );

@@ -52,7 +52,7 @@ export function PeriodTab({ selection, onChangeSelection, measure, onChangeMeasu
     >
       {data && (
         <>
-          <CoverageNotice coverage={data.coverage} />
+          <CoverageNotice data={data} />
           {data.intraday_comparison && (
             <IntradayNotice
               measure={t(`measures.${measure}`)}

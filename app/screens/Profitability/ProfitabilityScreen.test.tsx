@@ -39,3 +39,20 @@ test('an hour after the last sync has no value instead of zero', () => {
 
   expect(row.cells).toMatchObject({ current: { value: null }, delta: { value: null } });
 });
+
+test('figures cached yesterday do not say how many shops reported today', async () => {
+  const app = createTestApp();
+  const coverage = { reported_shop_count: 2, expected_shop_count: 3 };
+  app.server.on('/stats/profitability', { body: { ...loadFixture('stats-profitability'), coverage } });
+  await app.signIn();
+  await pressRole('button', 'Profitability');
+  expect(screen.getByText('2 of 3 shops reported today')).toBeOnTheScreen();
+
+  app.server.isOffline = true;
+  app.device.now = new Date('2026-11-20T09:00:00+01:00');
+  await app.restart();
+  await pressRole('button', 'Profitability');
+
+  expect(screen.getByTestId('tile-revenue')).toBeOnTheScreen();
+  expect(screen.queryByText('2 of 3 shops reported today')).toBeNull();
+});

@@ -49,7 +49,7 @@ export function SalesScreen(): ReactElement {
     >
       {data && (
         <>
-          <CoverageNotice coverage={data.coverage} />
+          <CoverageNotice data={data} />
           {data.intraday_comparison && (
             <IntradayNotice
               measure={t('screens.sales')}

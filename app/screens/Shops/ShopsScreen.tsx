@@ -94,7 +94,7 @@ export function ShopsScreen({ route, navigation }: RootScreenProps<'Shops'>): Re
     >
       {data && (
         <>
-          {data.business_date === today && <CoverageNotice coverage={data.coverage} />}
+          <CoverageNotice data={data} />
           <TotalTiles data={data} measure={measure} isSameHour={isSameHour} />
           <ListCard>
             {rankedShops.map((entry) => {
